@@ -1,0 +1,2 @@
+// Replaces the Tailwind stylesheet, which only Metro compiles.
+module.exports = {};

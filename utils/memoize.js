@@ -1,0 +1,9 @@
+/** Caches the result of a function of primitive arguments for the life of the process. */
+export function memoizeByArguments(compute) {
+  const results = new Map();
+  return (...args) => {
+    const key = args.join('|');
+    if (!results.has(key)) results.set(key, compute(...args));
+    return results.get(key);
+  };
+}
