@@ -1,0 +1,119 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createPersistence } from './persistence';
+import { StoredDataError } from './readStorage';
+import { trackUserChanges } from './userChanges';
+
+function assertCollectionShapes(collections, initialRecords) {
+  for (const [name, collection] of Object.entries(collections)) {
+    if (Array.isArray(collection) !== Array.isArray(initialRecords[name])) {
+      throw new StoredDataError('damaged', `Collection "${name}" has an unexpected type`);
+    }
+  }
+}
+
+/**
+ * Holds the records in memory and saves every change.
+ *
+ * An action is a pure function `(records, ...args) => changedCollections`.
+ */
+export function createAppStore({ storage, initialRecords }) {
+  const persistence = createPersistence(storage);
+  const records = createStore(() => initialRecords);
+  const status = createStore(() => ({
+    phase: 'loading', // 'loading', 'ready' or 'recovery'
+    recoveryReason: null,
+    hasSaveFailed: false,
+    // Changes when replaceRecords succeeds. Work that refers to the previous records must stop.
+    replacementCount: 0,
+  }));
+
+  let lastStorageTask = Promise.resolve();
+  let isSaveQueued = false;
+
+  function enqueueStorageTask(runTask) {
+    const result = lastStorageTask.then(runTask);
+    lastStorageTask = result.catch(() => {});
+    return result;
+  }
+
+  async function saveCurrentRecords() {
+    isSaveQueued = false;
+    try {
+      await persistence.saveCollections(records.getState());
+      status.setState({ hasSaveFailed: false });
+    } catch {
+      status.setState({ hasSaveFailed: true });
+    }
+  }
+
+  /** Edits made while a save is in flight merge into one further save. */
+  function requestSave() {
+    if (isSaveQueued || status.getState().phase !== 'ready') return;
+    isSaveQueued = true;
+    enqueueStorageTask(saveCurrentRecords);
+  }
+
+  function applyChanges(changes) {
+    const currentRecords = records.getState();
+    if (Object.keys(changes).every((name) => changes[name] === currentRecords[name])) return;
+    requestSave();
+    records.setState(changes);
+  }
+
+  /** Runs an action on the user's behalf. */
+  function dispatch(action, ...args) {
+    const currentRecords = records.getState();
+    applyChanges(trackUserChanges(currentRecords, action(currentRecords, ...args)));
+  }
+
+  /** Runs an action that the app starts itself, such as rolling a due date forward. */
+  function dispatchAutomatic(action, ...args) {
+    applyChanges(action(records.getState(), ...args));
+  }
+
+  function loadRecords() {
+    return enqueueStorageTask(async () => {
+      try {
+        const collections = await persistence.loadCollections();
+        assertCollectionShapes(collections, initialRecords);
+        records.setState({ ...initialRecords, ...collections }, true);
+        status.setState({ phase: 'ready', recoveryReason: null });
+      } catch (error) {
+        const recoveryReason = error instanceof StoredDataError ? error.reason : 'readFailed';
+        status.setState({ phase: 'recovery', recoveryReason });
+      }
+    });
+  }
+
+  /** Replaces every collection in one commit, and only then in memory. Rejects when it fails. */
+  function replaceRecords(newRecords) {
+    return enqueueStorageTask(async () => {
+      try {
+        await persistence.saveCollections(newRecords);
+      } catch (error) {
+        // The failed commit may have reached the disk, so commit the records on screen again.
+        requestSave();
+        throw error;
+      }
+      records.setState(newRecords, true);
+      status.setState(({ replacementCount }) => ({
+        phase: 'ready',
+        recoveryReason: null,
+        hasSaveFailed: false,
+        replacementCount: replacementCount + 1,
+      }));
+    });
+  }
+
+  return {
+    records,
+    status,
+    dispatch,
+    dispatchAutomatic,
+    loadRecords,
+    replaceRecords,
+    requestSave,
+    waitUntilIdle: () => enqueueStorageTask(() => {}),
+  };
+}
