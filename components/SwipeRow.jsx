@@ -1,0 +1,105 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useMemo, useState } from 'react';
+import { Pressable } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { ANIMATION_DURATION_MS } from '../constants/theme';
+import { t } from '../i18n';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ACTION_WIDTH = 84;
+const ACTIVATION_DISTANCE = 12;
+// How far ahead, in seconds, the release velocity is projected to decide between open and closed.
+const VELOCITY_PROJECTION = 0.1;
+const TIMING = { duration: ANIMATION_DURATION_MS };
+
+function SwipeControls({ onDelete, onClose }) {
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        className="absolute inset-0"
+        onPress={onClose}
+      />
+      <Pressable
+        role="button"
+        className="absolute bottom-0 left-full top-0 items-center justify-center gap-0.5 bg-negative active:opacity-80"
+        style={{ width: ACTION_WIDTH }}
+        onPress={onDelete}
+      >
+        <Icon icon={Trash} tone="onPrimary" />
+        <Text variant="axis" weight="semibold" tone="onPrimary">
+          {t('common.delete')}
+        </Text>
+      </Pressable>
+    </>
+  );
+}
+
+/**
+ * Reveals Delete on a swipe to the left. The parent clips it. Delete mounts only during a swipe,
+ * which keeps long lists cheap, and `recordId` closes the row when a list recycles it.
+ */
+export function SwipeRow({ recordId, onDelete, children }) {
+  const [swipedRecordId, setSwipedRecordId] = useState(null);
+  const offset = useSharedValue(0);
+  const isSwiped = swipedRecordId === recordId;
+
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(`swipe-${recordId}`)
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setSwipedRecordId, recordId))
+        .onChange(({ changeX }) => {
+          offset.set(Math.min(0, Math.max(-ACTION_WIDTH, offset.get() + changeX)));
+        })
+        .onEnd(({ velocityX }) => {
+          const shouldOpen = offset.get() + velocityX * VELOCITY_PROJECTION < -ACTION_WIDTH / 2;
+          offset.set(
+            withTiming(shouldOpen ? -ACTION_WIDTH : 0, TIMING, (isFinished) => {
+              if (isFinished && !shouldOpen) scheduleOnRN(setSwipedRecordId, null);
+            }),
+          );
+        }),
+    [offset, recordId],
+  );
+
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: isSwiped ? offset.get() : 0 }],
+  }));
+
+  function closeRow() {
+    offset.set(withTiming(0, TIMING, () => scheduleOnRN(setSwipedRecordId, null)));
+  }
+
+  function handleDelete() {
+    offset.set(0);
+    setSwipedRecordId(null);
+    onDelete();
+  }
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <Animated.View style={slideStyle}>
+        {children}
+        {isSwiped && <SwipeControls onDelete={handleDelete} onClose={closeRow} />}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+/** Props that give a row's pressable the swipe's Delete as a screen reader action. */
+export function getDeleteActionProps(onDelete) {
+  return {
+    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      if (nativeEvent.actionName === 'delete') onDelete();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { View } from 'react-native';
+
+import { t } from '../../i18n';
+import { IconButton } from '../IconButton';
+import { Background } from './Background';
+import { SaveFailureBanner } from './SaveFailureBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+/** The frame of a pushed screen. `title` is short and fixed: put user text in the scrolling body. */
+export function DetailScreen({ title, actions, children }) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-1">
+      <Background />
+      <ScreenHeader
+        leading={
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        }
+        title={title}
+        actions={actions}
+      />
+      <SaveFailureBanner />
+      {children}
+    </View>
+  );
+}
