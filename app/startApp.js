@@ -1,0 +1,30 @@
+import { AppState } from 'react-native';
+
+import { startBillRollForward } from '../features/bills/rollForward';
+import { startTimeUpdates } from '../store/createTimeStore';
+
+// Work that follows the records. Each takes the app context and returns its stop function.
+const SUBSCRIPTIONS = [startSaveRetry, startBillRollForward];
+
+/** Retries a failed save when the app leaves or returns to the foreground. */
+function startSaveRetry({ store }) {
+  const subscription = AppState.addEventListener('change', () => {
+    if (store.status.getState().hasSaveFailed) store.requestSave();
+  });
+  return () => subscription.remove();
+}
+
+/** Loads the records, and starts the subscriptions once they are ready. Returns a stop function. */
+export function startApp(appContext) {
+  const { services, store, timeStore } = appContext;
+  const stopFunctions = [
+    startTimeUpdates(timeStore, services.clock),
+    store.status.subscribe((current, previous) => {
+      if (current.phase === 'ready' && previous.phase !== 'ready') {
+        stopFunctions.push(...SUBSCRIPTIONS.map((start) => start(appContext)));
+      }
+    }),
+  ];
+  store.loadRecords();
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,8 @@
+export const dashboardRoutes = [
+  {
+    name: 'Dashboard',
+    type: 'section',
+    path: '',
+    getComponent: () => require('./screens/DashboardScreen').DashboardScreen,
+  },
+];
