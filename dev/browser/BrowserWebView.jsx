@@ -1,0 +1,3 @@
+export function BrowserWebView({ html, title }) {
+  return <iframe title={title} srcDoc={html} sandbox="" style={{ flex: 1, border: 0 }} />;
+}

@@ -1,0 +1,1 @@
+export const ALL_SCENARIOS = ['empty', 'sample', 'long-text', 'large'];
