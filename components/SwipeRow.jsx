@@ -43,6 +43,9 @@ function SwipeControls({ onDelete, onClose }) {
 /**
  * Reveals Delete on a swipe to the left. The parent clips it. Delete mounts only during a swipe,
  * which keeps long lists cheap, and `recordId` closes the row when a list recycles it.
+ *
+ * `children(pressableProps)` renders the row. Spread the props on its pressable: they suspend presses
+ * during a swipe and give screen readers the Delete action.
  */
 export function SwipeRow({ recordId, onDelete, children }) {
   const [swipedRecordId, setSwipedRecordId] = useState(null);
@@ -84,22 +87,18 @@ export function SwipeRow({ recordId, onDelete, children }) {
     onDelete();
   }
 
+  const pressableProps = {
+    disabled: isSwiped,
+    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+    onAccessibilityAction: ({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(),
+  };
+
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={slideStyle}>
-        {children}
+        {children(pressableProps)}
         {isSwiped && <SwipeControls onDelete={handleDelete} onClose={closeRow} />}
       </Animated.View>
     </GestureDetector>
   );
-}
-
-/** Props that give a row's pressable the swipe's Delete as a screen reader action. */
-export function getDeleteActionProps(onDelete) {
-  return {
-    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-    onAccessibilityAction: ({ nativeEvent }) => {
-      if (nativeEvent.actionName === 'delete') onDelete();
-    },
-  };
 }

@@ -23,7 +23,8 @@ export function TextField({
 
   function handleBlur() {
     setIsFocused(false);
-    onBlur();
+    // A blank field is reported on Save, so that fields can be filled in any order.
+    if (value !== '') onBlur();
   }
 
   return (

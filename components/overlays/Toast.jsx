@@ -10,6 +10,7 @@ import {
 } from '../../constants/theme';
 import { useToastState } from '../../context/ToastContext';
 import { useTabBarOffset } from '../../hooks/useBottomClearance';
+import { useStoreStatus } from '../../hooks/useRecords';
 import { t } from '../../i18n';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
@@ -22,7 +23,9 @@ export function Toast() {
   const { toast, hideToast } = useToastState();
   const isFocused = useIsFocused();
   const bottom = useTabBarOffset() + TAB_BAR_HEIGHT + GAP_ABOVE_TAB_BAR;
-  if (!toast || !isFocused) return null;
+  const hasSaveFailed = useStoreStatus((status) => status.hasSaveFailed);
+  // A confirmation such as "Bill saved" would contradict the save-failure banner.
+  if (!toast || !isFocused || (hasSaveFailed && !toast.onUndo)) return null;
 
   function handleUndo() {
     hideToast();

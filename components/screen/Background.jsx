@@ -7,7 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 
 const GLOW_SHAPES = [
   { cx: '5%', cy: '0%', r: '70%' },
-  { cx: '110%', cy: '38%', r: '45%' },
+  { cx: '110%', cy: '36%', r: '48%' },
 ];
 
 /** The static glow behind the translucent cards. */
@@ -19,7 +19,12 @@ export const Background = memo(function Background() {
       <Svg width="100%" height="100%">
         <Defs>
           {glows.map(({ color, opacity }, index) => (
-            <RadialGradient key={color} id={`${idPrefix}${index}`} {...GLOW_SHAPES[index]}>
+            <RadialGradient
+              key={color}
+              id={`${idPrefix}${index}`}
+              gradientUnits="userSpaceOnUse"
+              {...GLOW_SHAPES[index]}
+            >
               <Stop offset={0} stopColor={color} stopOpacity={opacity} />
               <Stop offset={1} stopColor={color} stopOpacity={0} />
             </RadialGradient>

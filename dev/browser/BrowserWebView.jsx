@@ -1,3 +1,10 @@
 export function BrowserWebView({ html, title }) {
-  return <iframe title={title} srcDoc={html} sandbox="" style={{ flex: 1, border: 0 }} />;
+  return (
+    <iframe
+      title={title}
+      srcDoc={html}
+      sandbox=""
+      style={{ position: 'relative', flex: 1, border: 0 }}
+    />
+  );
 }

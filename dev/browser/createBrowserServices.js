@@ -3,10 +3,17 @@ import { enableScreens } from 'react-native-screens';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserWebView } from './BrowserWebView';
 
+// A phone keeps the layout of a covered screen. The browser navigators use `display: none`, in which
+// every row measures 0 and a virtualised list mounts all of them.
+const COVERED_SCREEN_CSS = `#root div[style*='display: none'] {
+  display: flex !important; visibility: hidden; content-visibility: hidden;
+}`;
+
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(query) {
   // The default on phones. Without it, inactive sections show through the active one.
   enableScreens();
+  document.head.insertAdjacentHTML('beforeend', `<style>${COVERED_SCREEN_CSS}</style>`);
 
   const fontScale = Number(query.fontScale ?? 1);
   document.documentElement.style.fontSize = `${fontScale * 100}%`;

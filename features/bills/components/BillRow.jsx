@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Amount } from '../../../components/Amount';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { getDeleteActionProps, SwipeRow } from '../../../components/SwipeRow';
+import { SwipeRow } from '../../../components/SwipeRow';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../context/FormatterContext';
 import { useCurrencySettings } from '../../../hooks/useRecords';
@@ -38,23 +38,24 @@ function MonthlyEquivalent({ bill }) {
 
 export const BillRow = memo(function BillRow({ bill, tone, onPress, onDelete }) {
   const today = useToday();
-  const handleDelete = () => onDelete(bill);
   return (
-    <SwipeRow recordId={bill.id} onDelete={handleDelete}>
-      <ListRow
-        testID={`bill-${bill.id}`}
-        leading={<IconTile icon={getBillIcon(bill)} tone={tone} />}
-        title={bill.name}
-        subtitle={`${t(`bills.frequencies.${bill.frequency}`)} · ${describeStatus(bill, today)}`}
-        trailing={
-          <>
-            <Amount value={bill.amount} format={{ currency: bill.currency }} isTabular />
-            {isBillRunning(bill) && <MonthlyEquivalent bill={bill} />}
-          </>
-        }
-        onPress={() => onPress(bill)}
-        {...getDeleteActionProps(handleDelete)}
-      />
+    <SwipeRow recordId={bill.id} onDelete={() => onDelete(bill)}>
+      {(pressableProps) => (
+        <ListRow
+          testID={`bill-${bill.id}`}
+          leading={<IconTile icon={getBillIcon(bill)} tone={tone} />}
+          title={bill.name}
+          subtitle={`${t(`bills.frequencies.${bill.frequency}`)} · ${describeStatus(bill, today)}`}
+          trailing={
+            <>
+              <Amount value={bill.amount} format={{ currency: bill.currency }} isTabular />
+              {isBillRunning(bill) && <MonthlyEquivalent bill={bill} />}
+            </>
+          }
+          onPress={() => onPress(bill)}
+          {...pressableProps}
+        />
+      )}
     </SwipeRow>
   );
 });

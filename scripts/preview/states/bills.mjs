@@ -30,8 +30,8 @@ export default [
     async prepare(page) {
       await clickButton(page, 'Add a bill');
       await fillField(page, 'Name', 'Car insurance');
-      await fillField(page, 'Amount', '840.505');
       await clickRadio(page, 'Yearly');
+      await fillField(page, 'Amount', '840.505');
       await clickButton(page, 'Save bill');
     },
   },
