@@ -3,7 +3,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   'lucide-react-native',
   'nativewind',
   'd3-',

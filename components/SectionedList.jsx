@@ -1,24 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Divider } from './Divider';
 import { SCREEN_MARGIN } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 
-const DRAW_DISTANCE = 120;
-// FlashList otherwise scrolls to keep the first visible row fixed, which hides a row added above it.
-const NO_SCROLL_ANCHORING = { disabled: true };
+/** Keeps about one screenful of rows mounted above and below the visible ones. */
+export const LIST_WINDOW_PROPS = { initialNumToRender: 10, maxToRenderPerBatch: 6, windowSize: 3 };
 
 const getRecordId = (record) => record.id;
 const getCellKey = (cell) => cell.key;
-const getCellType = (cell) => cell.type;
 
 function flattenSections(sections, getItemKey) {
   return sections.flatMap((section) => [
-    { type: 'header', key: `header:${section.key}`, section },
+    { isHeader: true, key: `header:${section.key}`, section },
     ...section.items.map((item, index) => ({
-      type: section.itemType ?? 'item',
       key: `${section.key}:${getItemKey(item)}`,
       section,
       item,
@@ -43,10 +39,9 @@ export function CardSlice({ isFirst, isLast, children }) {
 }
 
 /**
- * A virtualised list that draws each section as a card of rows. Rows are recycled, so a row's local
- * state must follow its record.
+ * A virtualised list that draws each section as a card of rows.
  *
- * @param sections `[{ key, items, itemType? }]`, memoised; other fields reach the render functions
+ * @param sections `[{ key, items }]`, memoised; other fields reach the render functions
  * @param renderItem `(item, section) => element`
  * @param renderSectionHeader `(section) => element`; without it, sections are 12 points apart
  */
@@ -64,7 +59,7 @@ export function SectionedList({
 
   const renderCell = useCallback(
     ({ item: cell }) => {
-      if (cell.type === 'header') {
+      if (cell.isHeader) {
         return renderSectionHeader?.(cell.section) ?? <View className="h-3" />;
       }
       return (
@@ -77,13 +72,11 @@ export function SectionedList({
   );
 
   return (
-    <FlashList
+    <FlatList
       data={cells}
       renderItem={renderCell}
       keyExtractor={getCellKey}
-      getItemType={getCellType}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...LIST_WINDOW_PROPS}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}

@@ -42,15 +42,14 @@ function SwipeControls({ onDelete, onClose }) {
 
 /**
  * Reveals Delete on a swipe to the left. The parent clips it. Delete mounts only during a swipe,
- * which keeps long lists cheap, and `recordId` closes the row when a list recycles it.
+ * which keeps long lists cheap.
  *
  * `children(pressableProps)` renders the row. Spread the props on its pressable: they suspend presses
  * during a swipe and give screen readers the Delete action.
  */
 export function SwipeRow({ recordId, onDelete, children }) {
-  const [swipedRecordId, setSwipedRecordId] = useState(null);
+  const [isSwiped, setIsSwiped] = useState(false);
   const offset = useSharedValue(0);
-  const isSwiped = swipedRecordId === recordId;
 
   const panGesture = useMemo(
     () =>
@@ -58,7 +57,7 @@ export function SwipeRow({ recordId, onDelete, children }) {
         .withTestId(`swipe-${recordId}`)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .onStart(() => scheduleOnRN(setSwipedRecordId, recordId))
+        .onStart(() => scheduleOnRN(setIsSwiped, true))
         .onChange(({ changeX }) => {
           offset.set(Math.min(0, Math.max(-ACTION_WIDTH, offset.get() + changeX)));
         })
@@ -66,7 +65,7 @@ export function SwipeRow({ recordId, onDelete, children }) {
           const shouldOpen = offset.get() + velocityX * VELOCITY_PROJECTION < -ACTION_WIDTH / 2;
           offset.set(
             withTiming(shouldOpen ? -ACTION_WIDTH : 0, TIMING, (isFinished) => {
-              if (isFinished && !shouldOpen) scheduleOnRN(setSwipedRecordId, null);
+              if (isFinished && !shouldOpen) scheduleOnRN(setIsSwiped, false);
             }),
           );
         }),
@@ -74,16 +73,16 @@ export function SwipeRow({ recordId, onDelete, children }) {
   );
 
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: isSwiped ? offset.get() : 0 }],
+    transform: [{ translateX: offset.get() }],
   }));
 
   function closeRow() {
-    offset.set(withTiming(0, TIMING, () => scheduleOnRN(setSwipedRecordId, null)));
+    offset.set(withTiming(0, TIMING, () => scheduleOnRN(setIsSwiped, false)));
   }
 
   function handleDelete() {
     offset.set(0);
-    setSwipedRecordId(null);
+    setIsSwiped(false);
     onDelete();
   }
 

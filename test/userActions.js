@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './renderApp';
@@ -32,4 +33,16 @@ export async function swipeRowLeft(recordId) {
   const events = [{ translationX: 0 }, { translationX: -60 }, { translationX: -120 }];
   await act(async () => fireGestureHandler(getByGestureTestId(`swipe-${recordId}`), events));
   await advanceTime(300);
+}
+
+/** A list renders only its first rows until it has a layout, which Jest never computes. */
+export async function revealListRows() {
+  for (const list of screen.UNSAFE_getAllByType(FlatList)) {
+    const { onLayout, onContentSizeChange } = list.findByType(ScrollView).props;
+    await act(async () => {
+      onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
+      onContentSizeChange(390, 844);
+    });
+  }
+  for (let batchIndex = 0; batchIndex < 10; batchIndex += 1) await advanceTime(100);
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { sortBy } from '../../utils/collections';
@@ -10,6 +9,7 @@ import { normalizeForSearch } from '../../utils/text';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { SearchInput } from '../SearchInput';
+import { LIST_WINDOW_PROPS } from '../SectionedList';
 import { Text } from '../Text';
 
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY', 'CAD', 'AUD', 'CHF'];
@@ -34,12 +34,12 @@ export function CurrencyList({ selectedCode, onSelect }) {
       <View className="px-5 pb-2">
         <SearchInput label={t('common.currency.search')} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <FlatList
         data={currencies}
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...LIST_WINDOW_PROPS}
         ListEmptyComponent={
           <Text tone="secondary" className="p-5 text-center">
             {t('common.currency.noMatch')}

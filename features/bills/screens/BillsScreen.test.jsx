@@ -2,7 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBill } from '../../../test/builders/bills';
 import { advanceTime, renderApp, setAppState } from '../../../test/renderApp';
-import { fillField, pressButton, pressRadio, swipeRowLeft } from '../../../test/userActions';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  revealListRows,
+  swipeRowLeft,
+} from '../../../test/userActions';
+import { createRange } from '../../../utils/collections';
 
 const renderBills = (bills, options) =>
   renderApp({ path: '/money/bills', records: { bills }, ...options });
@@ -16,6 +23,14 @@ describe('list', () => {
 
     expect(screen.getByText('$1,200.00 a month')).toBeOnTheScreen();
     expect(screen.getByText('$30.00 a month')).toBeOnTheScreen();
+  });
+
+  test('lists bills beyond the first screenful', async () => {
+    await renderBills(createRange(20).map((index) => buildBill({ id: String(index) })));
+
+    await revealListRows();
+
+    expect(screen.getAllByTestId(/^bill-/)).toHaveLength(20);
   });
 
   test('deletes a swiped bill', async () => {
