@@ -1,4 +1,6 @@
 export const MAX_NAME_LENGTH = 500;
+export const MAX_TEXT_LENGTH = 5000;
+export const MAX_NOTE_LENGTH = 100_000;
 export const MAX_AMOUNT = 999_999_999_999.99;
 export const AMOUNT_DECIMALS = 2;
 
