@@ -50,6 +50,7 @@ const DEVICE_IMPORTS = [
   'expo-document-picker',
   'expo-file-system',
   'expo-haptics',
+  'expo-intent-launcher',
   'expo-local-authentication',
   'expo-localization',
   'expo-notifications',

@@ -12,9 +12,12 @@ import { AppContext } from '../context/AppContext';
 import { FormatterProvider } from '../context/FormatterContext';
 import { ThemeProvider } from '../context/ThemeContext';
 import { ToastProvider } from '../context/ToastContext';
+import { AppLockProvider } from '../features/app-lock/components/AppLockProvider';
+import { QuotesProvider } from '../features/quotes/components/QuotesProvider';
 import { createAppStore } from '../store/createAppStore';
 import { createTimeStore } from '../store/createTimeStore';
 import { createInitialRecords } from '../store/initialRecords';
+import { createSystemPromptTracker } from '../utils/systemPromptTracker';
 
 function createAppContext(services) {
   const initialRecords = createInitialRecords(services.region.getCurrency());
@@ -22,6 +25,7 @@ function createAppContext(services) {
     services,
     store: createAppStore({ storage: services.storage, initialRecords }),
     timeStore: createTimeStore(services.clock),
+    systemPrompts: createSystemPromptTracker(),
   };
 }
 
@@ -36,9 +40,13 @@ export function AppProviders({ services, children }) {
               <FormatterProvider>
                 <ToastProvider>
                   <SystemAppearance />
-                  <StartupGate>
-                    <ErrorBoundary>{children}</ErrorBoundary>
-                  </StartupGate>
+                  <AppLockProvider>
+                    <StartupGate>
+                      <ErrorBoundary>
+                        <QuotesProvider>{children}</QuotesProvider>
+                      </ErrorBoundary>
+                    </StartupGate>
+                  </AppLockProvider>
                 </ToastProvider>
               </FormatterProvider>
             </ThemeProvider>

@@ -9,6 +9,7 @@ import { use, useEffect } from 'react';
 import { RecoveryScreen } from './RecoveryScreen';
 import { startApp } from './startApp';
 import { AppContext } from '../context/AppContext';
+import { AppLockGate } from '../features/app-lock/components/AppLockGate';
 import { useStoreStatus } from '../hooks/useRecords';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
@@ -29,5 +30,11 @@ export function StartupGate({ children }) {
   }, [isLoading]);
 
   if (isLoading) return null;
-  return phase === 'recovery' ? <RecoveryScreen /> : children;
+  return phase === 'recovery' ? (
+    <AppLockGate>
+      <RecoveryScreen />
+    </AppLockGate>
+  ) : (
+    children
+  );
 }

@@ -1,10 +1,21 @@
 import { AppState } from 'react-native';
 
+import { assetSubscriptions } from '../features/assets/subscriptions';
+import { backupSubscriptions } from '../features/backup/subscriptions';
 import { startBillRollForward } from '../features/bills/rollForward';
+import { notificationSubscriptions } from '../features/notifications/subscriptions';
+import { portfolioSubscriptions } from '../features/portfolio/subscriptions';
 import { startTimeUpdates } from '../store/createTimeStore';
 
 // Work that follows the records. Each takes the app context and returns its stop function.
-const SUBSCRIPTIONS = [startSaveRetry, startBillRollForward];
+const SUBSCRIPTIONS = [
+  startSaveRetry,
+  startBillRollForward,
+  ...portfolioSubscriptions,
+  ...assetSubscriptions,
+  ...notificationSubscriptions,
+  ...backupSubscriptions,
+];
 
 /** Retries a failed save when the app leaves or returns to the foreground. */
 function startSaveRetry({ store }) {

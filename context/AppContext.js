@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-/** Provides `{ services, store, timeStore }`, which never change after start-up. */
+/** Provides `{ services, store, timeStore, systemPrompts }`, which never change after start-up. */
 export const AppContext = createContext(null);
 
 export function useServices() {
@@ -13,4 +13,9 @@ export function useAppStore() {
 
 export function useTimeStore() {
   return use(AppContext).timeStore;
+}
+
+/** Open system UI through its `runPrompt`, so that returning from it does not lock the app. */
+export function useSystemPrompts() {
+  return use(AppContext).systemPrompts;
 }

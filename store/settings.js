@@ -12,6 +12,15 @@ export const DEFAULT_SETTINGS = {
   hapticsOn: true,
   areAmountsHidden: false,
   onboardingDone: false,
+  isPortfolioIncluded: false,
+  projectionYears: 10,
+  projectionGrowthPct: 4,
+  // Null follows the left over.
+  projectionMonthlySaving: null,
+  stepGoal: 70_000,
+  weightUnit: 'kg',
+  readArticleIds: [],
+  hiddenDashboardCards: [],
 };
 
 export function updateSettings({ settings }, changes) {

@@ -1,6 +1,12 @@
 import { Text, TextInput } from 'react-native';
 
+import { createFakeAuthentication } from '../dev/fakes/authentication';
+import { createFakeClipboard } from '../dev/fakes/clipboard';
+import { createFakeFiles } from '../dev/fakes/files';
 import { createMemoryStorage } from '../dev/fakes/memoryStorage';
+import { createFakeNotifications } from '../dev/fakes/notifications';
+import { createFakeQuoteService } from '../dev/fakes/quoteService';
+import { createFakeSecureStorage } from '../dev/fakes/secureStorage';
 import { clock } from '../services/clock';
 
 function FakeDatePicker({ label, value, onChange, onClose }) {
@@ -27,6 +33,12 @@ export function createFakeServices({
     display: { getFontScale: () => fontScale },
     region: { getLocale: () => locale, getCurrency: () => regionCurrency },
     haptics: { playFeedback: jest.fn() },
+    notifications: createFakeNotifications(),
+    authentication: createFakeAuthentication(),
+    files: createFakeFiles(),
+    clipboard: createFakeClipboard(),
+    quoteService: createFakeQuoteService(),
+    secureStorage: createFakeSecureStorage(),
     DatePicker: FakeDatePicker,
     WebView: FakeWebView,
   };

@@ -7,6 +7,8 @@ import { MainNavigator } from './MainNavigator';
 import { SheetHost } from '../../components/overlays/SheetHost';
 import { Toast } from '../../components/overlays/Toast';
 import { useTheme } from '../../context/ThemeContext';
+import { AppLockGate } from '../../features/app-lock/components/AppLockGate';
+import { NotificationTapListener } from '../../features/notifications/components/NotificationTapListener';
 import { t } from '../../i18n';
 
 const Stack = createNativeStackNavigator();
@@ -17,10 +19,12 @@ const DOCUMENT_TITLE = { formatter: () => t('common.appName') };
 
 function renderScreenLayout({ children }) {
   return (
-    <SheetHost>
-      {children}
-      <Toast />
-    </SheetHost>
+    <AppLockGate>
+      <SheetHost>
+        {children}
+        <Toast />
+      </SheetHost>
+    </AppLockGate>
   );
 }
 
@@ -51,7 +55,14 @@ export function RootNavigator({ routes }) {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
-        <Stack.Screen name="Main">{() => <MainNavigator routes={sectionRoutes} />}</Stack.Screen>
+        <Stack.Screen name="Main">
+          {() => (
+            <>
+              <MainNavigator routes={sectionRoutes} />
+              <NotificationTapListener />
+            </>
+          )}
+        </Stack.Screen>
         {stackRoutes.map(({ name, type, getComponent }) => (
           <Stack.Screen
             key={name}

@@ -1,7 +1,11 @@
 import { enableScreens } from 'react-native-screens';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserFiles } from './browserFiles';
 import { BrowserWebView } from './BrowserWebView';
+import { createFakeAuthentication } from '../fakes/authentication';
+import { createFakeNotifications } from '../fakes/notifications';
+import { createFakeSecureStorage } from '../fakes/secureStorage';
 
 // A phone keeps the layout of a covered screen. The browser navigators use `display: none`, in which
 // every row measures 0 and a virtualised list mounts all of them.
@@ -21,6 +25,10 @@ export function createBrowserServices(query) {
   return {
     display: { getFontScale: () => fontScale },
     haptics: { playFeedback: () => {} },
+    notifications: createFakeNotifications({ isDenied: query.notifications === 'denied' }),
+    authentication: createFakeAuthentication(),
+    secureStorage: createFakeSecureStorage(),
+    files: createBrowserFiles(),
     DatePicker: BrowserDatePicker,
     WebView: BrowserWebView,
   };

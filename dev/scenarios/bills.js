@@ -38,6 +38,7 @@ function createBill(index, [name, sectionId, amount, frequency, dayCount], today
     endDate: null,
     active: true,
     icon: null,
+    alertDaysBefore: null,
     ...overrides,
   };
 }

@@ -17,3 +17,5 @@ export const BILL_ICON_NAMES = [
 
 /** The form's `sectionId` while the user is naming a new section. No stored ID is null. */
 export const NEW_SECTION_ID = null;
+
+export const ALERT_DAY_COUNTS = [0, 1, 3, 7];

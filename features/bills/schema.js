@@ -1,6 +1,6 @@
-import { boolean, object, string } from 'yup';
+import { boolean, number, object, string } from 'yup';
 
-import { BILL_FREQUENCIES, BILL_ICON_NAMES, NEW_SECTION_ID } from './constants';
+import { ALERT_DAY_COUNTS, BILL_FREQUENCIES, BILL_ICON_NAMES, NEW_SECTION_ID } from './constants';
 import { MAX_AMOUNT } from '../../constants/limits';
 import { INCOME_FREQUENCIES } from '../../store/settings';
 import {
@@ -34,6 +34,7 @@ export const billSchema = object({
   anchorDate: daySchema,
   startDate: daySchema,
   endDate: daySchema.nullable().default(null),
+  alertDaysBefore: number().oneOf(ALERT_DAY_COUNTS).nullable().default(null),
   icon: string().oneOf(BILL_ICON_NAMES).nullable().default(null),
 });
 

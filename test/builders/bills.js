@@ -13,6 +13,7 @@ export function buildBill(overrides = {}) {
     endDate: null,
     active: true,
     icon: null,
+    alertDaysBefore: null,
     ...overrides,
   };
 }

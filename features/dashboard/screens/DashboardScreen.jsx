@@ -1,9 +1,15 @@
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useSetting } from '../../../hooks/useRecords';
+import { NetWorthCard } from '../../assets/components/NetWorthCard';
+import { ExportPromptCard } from '../../backup/components/ExportPromptCard';
 import { NextBillsCard } from '../../bills/components/NextBillsCard';
+import { HabitsCard } from '../../habits/components/HabitsCard';
+import { ComingUpCard } from '../../reminders/components/ComingUpCard';
+import { TodayTasksCard } from '../../tasks/components/TodayTasksCard';
 import { DashboardFooter } from '../components/DashboardFooter';
 import { DashboardFrame } from '../components/DashboardFrame';
 import { LeftOverCard } from '../components/LeftOverCard';
+import { TodayCard } from '../components/TodayCard';
 import { WelcomeCard } from '../components/WelcomeCard';
 
 export function DashboardScreen() {
@@ -13,7 +19,13 @@ export function DashboardScreen() {
       {/* No gap: each card brings the space above it, so an absent card takes none. */}
       <ScrollContent className="pt-1">
         {isOnboardingDone ? <LeftOverCard /> : <WelcomeCard />}
+        <ExportPromptCard />
+        <NetWorthCard />
         <NextBillsCard />
+        <TodayCard />
+        <TodayTasksCard />
+        <HabitsCard />
+        <ComingUpCard />
         <DashboardFooter />
       </ScrollContent>
     </DashboardFrame>

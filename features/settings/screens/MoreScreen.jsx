@@ -6,6 +6,9 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { SettingRow } from '../../../components/SettingRow';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
+import { AppLockRow } from '../../app-lock/components/AppLockRow';
+import { NotificationsRow } from '../../notifications/components/NotificationsRow';
+import { LivePricesRow } from '../../quotes/components/LivePricesRow';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { HapticsRow } from '../components/HapticsRow';
 
@@ -22,6 +25,9 @@ export function MoreScreen() {
           />
           <AppearanceRow />
           <HapticsRow />
+          <NotificationsRow />
+          <LivePricesRow />
+          <AppLockRow />
         </RowCard>
       </ScrollContent>
     </SectionScreen>

@@ -1,0 +1,1 @@
+export const assetScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

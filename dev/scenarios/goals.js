@@ -1,0 +1,1 @@
+export const goalScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

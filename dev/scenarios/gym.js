@@ -1,0 +1,1 @@
+export const gymScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

@@ -1,0 +1,1 @@
+export const habitScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

@@ -1,0 +1,1 @@
+export const learnScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

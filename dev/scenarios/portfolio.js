@@ -1,0 +1,5 @@
+export const portfolioScenarios = {
+  sample: () => ({}),
+  large: () => ({}),
+  'long-text': () => ({}),
+};

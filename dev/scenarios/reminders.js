@@ -1,0 +1,1 @@
+export const reminderScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

@@ -1,0 +1,1 @@
+export const researchScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

@@ -1,0 +1,1 @@
+export const taskScenarios = { sample: () => ({}), large: () => ({}), 'long-text': () => ({}) };

@@ -1,0 +1,5 @@
+export const timetableScenarios = {
+  sample: () => ({}),
+  large: () => ({}),
+  'long-text': () => ({}),
+};

@@ -1,0 +1,3 @@
+export function AppLockProvider({ children }) {
+  return children;
+}

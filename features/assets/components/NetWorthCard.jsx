@@ -1,0 +1,3 @@
+export function NetWorthCard() {
+  return null;
+}

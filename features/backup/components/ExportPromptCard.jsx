@@ -1,0 +1,3 @@
+export function ExportPromptCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HabitsCard() {
+  return null;
+}

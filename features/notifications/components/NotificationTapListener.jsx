@@ -1,0 +1,3 @@
+export function NotificationTapListener() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuotesProvider({ children }) {
+  return children;
+}

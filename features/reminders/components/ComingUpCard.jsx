@@ -1,0 +1,3 @@
+export function ComingUpCard() {
+  return null;
+}

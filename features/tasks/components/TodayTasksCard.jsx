@@ -1,0 +1,3 @@
+export function TodayTasksCard() {
+  return null;
+}
