@@ -1,0 +1,21 @@
+import { removeById, upsertById } from '../../utils/collections';
+import { upsertSnapshot } from '../../utils/history';
+
+/** Creates or replaces the asset with `asset.id`. It also undoes deleteAsset. */
+export function saveAsset({ assets }, asset) {
+  return { assets: upsertById(assets, asset) };
+}
+
+export function deleteAsset({ assets }, assetId) {
+  return { assets: removeById(assets, assetId) };
+}
+
+export function deleteNetWorthSnapshot({ netWorthSnapshots }, date) {
+  return { netWorthSnapshots: netWorthSnapshots.filter((snapshot) => snapshot.date !== date) };
+}
+
+/** Stores `snapshot`. `previousDate` identifies the snapshot that it corrects, if any. */
+export function saveNetWorthSnapshot(records, snapshot, previousDate) {
+  const { netWorthSnapshots } = deleteNetWorthSnapshot(records, previousDate);
+  return { netWorthSnapshots: upsertSnapshot(netWorthSnapshots, snapshot) };
+}
