@@ -54,6 +54,7 @@ const DEVICE_IMPORTS = [
   'expo-local-authentication',
   'expo-localization',
   'expo-notifications',
+  'expo-screen-capture',
   'expo-secure-store',
   'expo-sharing',
   'react-native-webview',
