@@ -1,0 +1,21 @@
+import { addDays, getWeekdayIndex } from '../../utils/days';
+
+export function isResettingList(list) {
+  return list.kind === 'daily' || list.kind === 'weekly';
+}
+
+/** Returns the day on which `list` last reset, or null when it never resets. */
+export function getLastResetDay(list, today) {
+  if (!isResettingList(list)) return null;
+  return list.kind === 'daily' ? today : addDays(today, -getWeekdayIndex(today));
+}
+
+/** A reset writes nothing: a task that was checked before `lastResetDay` counts as not done. */
+export function isTaskDone(task, lastResetDay) {
+  if (!task.done) return false;
+  return lastResetDay === null || task.doneAt === null || task.doneAt >= lastResetDay;
+}
+
+export function countDoneTasks(tasks, lastResetDay) {
+  return tasks.filter((task) => isTaskDone(task, lastResetDay)).length;
+}
