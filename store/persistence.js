@@ -1,12 +1,13 @@
+import { splitIntoChunks } from '../utils/text';
 import { migrateCollections, SCHEMA_VERSION } from './migrations';
 import { readStorage } from './readStorage';
 import {
+  CHUNK_LENGTH,
   findHighestRevision,
   isAppKey,
   listChunkKeys,
   listManifestChunkKeys,
   MANIFEST_KEY,
-  splitIntoChunks,
 } from './storageFormat';
 
 /**
@@ -38,7 +39,7 @@ export function createPersistence(storage) {
       if (collection === committed.collections[name]) {
         manifestEntries[name] = committed.manifestEntries[name];
       } else {
-        const chunks = splitIntoChunks(JSON.stringify(collection));
+        const chunks = splitIntoChunks(JSON.stringify(collection), CHUNK_LENGTH);
         manifestEntries[name] = [revision, chunks.length];
         const keys = listChunkKeys(name, manifestEntries[name]);
         keyValuePairs.push(...keys.map((key, index) => [key, chunks[index]]));

@@ -13,11 +13,17 @@ const COVERED_SCREEN_CSS = `#root div[style*='display: none'] {
   display: flex !important; visibility: hidden; content-visibility: hidden;
 }`;
 
+// A multiline TextInput grows with its text on a phone.
+const MULTILINE_INPUT_CSS = 'textarea { field-sizing: content; }';
+
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(query) {
   // The default on phones. Without it, inactive sections show through the active one.
   enableScreens();
-  document.head.insertAdjacentHTML('beforeend', `<style>${COVERED_SCREEN_CSS}</style>`);
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style>${COVERED_SCREEN_CSS}${MULTILINE_INPUT_CSS}</style>`,
+  );
 
   const fontScale = Number(query.fontScale ?? 1);
   document.documentElement.style.fontSize = `${fontScale * 100}%`;
