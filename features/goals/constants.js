@@ -1,0 +1,15 @@
+export const GOAL_SIZES = ['small', 'big'];
+
+export const GOAL_ICON_NAMES = [
+  'target',
+  'house',
+  'travel',
+  'safety',
+  'car',
+  'bike',
+  'education',
+  'wedding',
+  'baby',
+  'gift',
+  'technology',
+];
