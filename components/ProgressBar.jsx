@@ -19,7 +19,7 @@ export function ProgressBar({ progress, label, tone = 'violet', trackTone = 'fil
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.floor(percent)}
+      aria-valuenow={Math.floor(Number(percent.toFixed(12)))}
       className="overflow-hidden rounded-full"
       style={{ height: BAR_HEIGHT, backgroundColor: colors[trackTone] }}
     >
