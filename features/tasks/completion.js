@@ -1,4 +1,4 @@
-import { addDays, getWeekdayIndex } from '../../utils/days';
+import { addDays, convertDateToDay, convertDateToTime, getWeekdayIndex } from '../../utils/days';
 
 export function isResettingList(list) {
   return list.kind === 'daily' || list.kind === 'weekly';
@@ -18,4 +18,9 @@ export function isTaskDone(task, lastResetDay) {
 
 export function countDoneTasks(tasks, lastResetDay) {
   return tasks.filter((task) => isTaskDone(task, lastResetDay)).length;
+}
+
+/** Returns the local wall-clock time, `YYYY-MM-DDTHH:mm`. */
+export function convertDateToDoneAt(date) {
+  return `${convertDateToDay(date)}T${convertDateToTime(date)}`;
 }
