@@ -8,6 +8,7 @@ const VARIANT_CLASSES = {
   title: 'text-title tracking-[-0.5px]',
   subtitle: 'text-subtitle tracking-[-0.3px]',
   heading: 'text-heading',
+  prose: 'text-prose',
   body: 'text-body',
   caption: 'text-caption',
   cell: 'text-cell',

@@ -101,6 +101,7 @@ export const TEXT_VARIANTS = {
   title: { size: 26, lineHeight: 32, weight: 'bold', maxScale: 1.2 },
   subtitle: { size: 21, lineHeight: 26, weight: 'bold', maxScale: 1.4 },
   heading: { size: 17, lineHeight: 22, weight: 'semibold' },
+  prose: { size: 16, lineHeight: 25, weight: 'regular' },
   body: { size: 15, lineHeight: 21, weight: 'regular' },
   caption: { size: 13, lineHeight: 18, weight: 'regular' },
   cell: { size: 15, lineHeight: 20, weight: 'medium', maxScale: 1.2 },
