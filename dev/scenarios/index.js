@@ -33,7 +33,8 @@ export function createScenarioRecords(name, { today, seed = 1, scale = 1 }) {
   for (const scenarios of FEATURE_SCENARIOS) {
     const collections = scenarios[name]({ today, scale, random: createRandom(seed) });
     const settings = { ...records.settings, ...collections.settings, onboardingDone: true };
-    records = { ...records, ...collections, settings };
+    const priceCache = { ...records.priceCache, ...collections.priceCache };
+    records = { ...records, ...collections, settings, priceCache };
   }
   return records;
 }
