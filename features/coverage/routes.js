@@ -1,1 +1,8 @@
-export const coverageRoutes = [];
+export const coverageRoutes = [
+  {
+    name: 'Coverage',
+    type: 'section',
+    path: 'investments/coverage',
+    getComponent: () => require('./screens/CoverageScreen').CoverageScreen,
+  },
+];
