@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createStore } from 'zustand/vanilla';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { StartupGate } from './StartupGate';
@@ -26,6 +27,8 @@ function createAppContext(services) {
     store: createAppStore({ storage: services.storage, initialRecords }),
     timeStore: createTimeStore(services.clock),
     systemPrompts: createSystemPromptTracker(),
+    // Holds `granted`, `undetermined` or `denied`, and null until it is read.
+    notificationPermission: createStore(() => ({ permission: null })),
   };
 }
 

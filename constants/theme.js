@@ -25,6 +25,7 @@ const light = {
   amber: '#A64B07',
   rose: '#C81E5B',
   slate: '#5B6478',
+  orchid: '#A21CAF',
   toast: '#221A3A',
   toastAction: '#C4B1FF',
   white: '#FFFFFF',
@@ -60,6 +61,7 @@ const dark = {
   amber: '#FBBF55',
   rose: '#FF8FB5',
   slate: '#A9B2C6',
+  orchid: '#F0ABFC',
   toast: '#3A2D5E',
 };
 

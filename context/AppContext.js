@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-/** Provides `{ services, store, timeStore, systemPrompts }`, which never change after start-up. */
+/** Provides the services and the stores that `createAppContext` builds. It never changes after start-up. */
 export const AppContext = createContext(null);
 
 export function useServices() {
