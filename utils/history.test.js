@@ -27,3 +27,16 @@ test('starts All at the first snapshot', () => {
 test('selects nothing from an empty history', () => {
   expect(selectHistoryRange([], '1Y', '2027-01-11')).toEqual([]);
 });
+
+test('orders snapshots that are stored out of order', () => {
+  const unorderedSnapshots = [
+    { date: '2027-01-11', value: 4 },
+    { date: '2026-06-01', value: 2 },
+    { date: '2027-01-05', value: 3 },
+    { date: '2026-03-01', value: 1 },
+  ];
+
+  const selected = selectHistoryRange(unorderedSnapshots, '1M', '2027-01-11');
+
+  expect(selected.map(({ value }) => value)).toEqual([2, 3, 4]);
+});

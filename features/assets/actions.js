@@ -1,5 +1,7 @@
+import { calculateNetWorth, selectNetWorthInputs } from './netWorth';
 import { removeById, upsertById } from '../../utils/collections';
 import { upsertSnapshot } from '../../utils/history';
+import { roundForStorage } from '../../utils/money';
 
 /** Creates or replaces the asset with `asset.id`. It also undoes deleteAsset. */
 export function saveAsset({ assets }, asset) {
@@ -18,4 +20,13 @@ export function deleteNetWorthSnapshot({ netWorthSnapshots }, date) {
 export function saveNetWorthSnapshot(records, snapshot, previousDate) {
   const { netWorthSnapshots } = deleteNetWorthSnapshot(records, previousDate);
   return { netWorthSnapshots: upsertSnapshot(netWorthSnapshots, snapshot) };
+}
+
+/** Creates or updates the snapshot of `today`, unless the total is partial. */
+export function recordNetWorth(records, today) {
+  const { total, isPartial } = calculateNetWorth(selectNetWorthInputs(records));
+  const value = roundForStorage(total);
+  const storedSnapshot = records.netWorthSnapshots.findLast(({ date }) => date === today);
+  if (isPartial || storedSnapshot?.value === value) return {};
+  return { netWorthSnapshots: upsertSnapshot(records.netWorthSnapshots, { date: today, value }) };
 }

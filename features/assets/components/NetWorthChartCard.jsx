@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Amount } from '../../../components/Amount';
+import { Card } from '../../../components/Card';
+import { HistoryChart } from '../../../components/charts/HistoryChart';
+import { StatRow } from '../../../components/Stat';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { TextLink } from '../../../components/TextLink';
+import { useFormatter } from '../../../context/FormatterContext';
+import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
+import { formatShortDay } from '../../../utils/dayFormat';
+import { selectHistoryRange } from '../../../utils/history';
+import { getChangeTone } from '../changeTone';
+import { CHANGE_FORMAT, VALUE_FORMAT } from '../constants';
+import { useNetWorthHistory } from '../hooks/useNetWorth';
+import { calculateChange } from '../netWorth';
+import { OwnedAndOwedStats } from './OwnedAndOwedStats';
+
+function ChangeTag({ history, snapshots, range }) {
+  const today = useToday();
+  const { formatAmount } = useFormatter();
+  const change = calculateChange(snapshots);
+  if (change === null) return null;
+
+  const startDay = snapshots[0].date;
+  const isRangeCovered = history.some(({ date }) => date < startDay);
+  const amount = formatAmount(change, CHANGE_FORMAT);
+  const label = isRangeCovered
+    ? t('assets.change.inRange', { amount, range: t(`common.chart.ranges.${range}`) })
+    : t('assets.change.since', { amount, day: formatShortDay(startDay, today) });
+  return <Tag label={label} tone={getChangeTone(change)} />;
+}
+
+export function NetWorthChartCard({ netWorth }) {
+  const [range, setRange] = useState('1Y');
+  const history = useNetWorthHistory(netWorth);
+  const today = useToday();
+  const openScreen = useOpenScreen();
+  const snapshots = useMemo(
+    () => selectHistoryRange(history, range, today),
+    [history, range, today],
+  );
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text variant="caption" tone="secondary">
+          {t('assets.netWorth')}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Amount
+            testID="assets-net-worth"
+            value={netWorth.total}
+            format={VALUE_FORMAT}
+            variant="figure"
+          />
+          {netWorth.isPartial ? (
+            <Tag label={t('assets.partial.label')} tone="warning" />
+          ) : (
+            <ChangeTag history={history} snapshots={snapshots} range={range} />
+          )}
+        </View>
+      </View>
+      <HistoryChart
+        name={t('assets.netWorth')}
+        snapshots={snapshots}
+        range={range}
+        onRangeChange={setRange}
+      />
+      <StatRow>
+        <OwnedAndOwedStats netWorth={netWorth} />
+        <TextLink label={t('assets.history.title')} onPress={() => openScreen('NetWorthHistory')} />
+      </StatRow>
+    </Card>
+  );
+}
