@@ -1,15 +1,38 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { use, useEffect, useState } from 'react';
+import { BackHandler, View } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
+import { SheetHost } from '../components/overlays/SheetHost';
+import { Background } from '../components/screen/Background';
+import { ScreenHeader } from '../components/screen/ScreenHeader';
 import { StandaloneScreen } from '../components/screen/StandaloneScreen';
-import { useAppStore } from '../context/AppContext';
+import { Text } from '../components/Text';
+import { AppContext } from '../context/AppContext';
+import { DeleteAllPanel } from '../features/backup/components/DeleteAllPanel';
+import { ImportPanel } from '../features/backup/components/ImportPanel';
+import { RecoveryOptions } from '../features/backup/components/RecoveryOptions';
+import { RestorePanel } from '../features/backup/components/RestorePanel';
+import { openRecords } from '../features/backup/openRecords';
 import { useStoreStatus } from '../hooks/useRecords';
 import { t } from '../i18n';
 
-export function RecoveryScreen() {
-  const { loadRecords } = useAppStore();
+// A panel that succeeds makes the store ready, which replaces this screen with the navigators.
+const PANELS = { restore: RestorePanel, import: ImportPanel, deleteAll: DeleteAllPanel };
+
+function RecoveryOverview({ onOpenPanel }) {
+  const appContext = use(AppContext);
   const reason = useStoreStatus((status) => status.recoveryReason);
+  const [hasRetried, setHasRetried] = useState(false);
+
+  async function handleRetry() {
+    await openRecords(appContext);
+    setHasRetried(true);
+  }
+
   return (
     <StandaloneScreen>
       <EmptyState
@@ -18,8 +41,58 @@ export function RecoveryScreen() {
         message={t(`recovery.reasons.${reason}`)}
         actionLabel={t('common.tryAgain')}
         actionIcon={RotateCw}
-        onAction={loadRecords}
-      />
+        onAction={handleRetry}
+      >
+        {hasRetried && (
+          <Text role="alert" variant="caption" tone="warning" className="text-center">
+            {t('recovery.retryFailed')}
+          </Text>
+        )}
+      </EmptyState>
+      <RecoveryOptions hasRawData={reason !== 'missing'} onOpenPanel={onOpenPanel} />
     </StandaloneScreen>
+  );
+}
+
+function RecoveryPanel({ panelName, onOpenPanel }) {
+  const Panel = PANELS[panelName];
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onOpenPanel(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onOpenPanel]);
+
+  return (
+    <View className="flex-1">
+      <Background />
+      <ScreenHeader
+        leading={
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={() => onOpenPanel(null)}
+          />
+        }
+        title={t(`backup.${panelName}.title`)}
+      />
+      <Panel />
+    </View>
+  );
+}
+
+/** Shown instead of the navigators while the stored records cannot be read. */
+export function RecoveryScreen() {
+  const [panelName, setPanelName] = useState(null);
+  return (
+    <SheetHost key={panelName}>
+      {panelName ? (
+        <RecoveryPanel panelName={panelName} onOpenPanel={setPanelName} />
+      ) : (
+        <RecoveryOverview onOpenPanel={setPanelName} />
+      )}
+    </SheetHost>
   );
 }

@@ -1,16 +1,19 @@
 import { AppState } from 'react-native';
 
 import { assetSubscriptions } from '../features/assets/subscriptions';
+import { openRecords } from '../features/backup/openRecords';
 import { backupSubscriptions } from '../features/backup/subscriptions';
 import { startBillRollForward } from '../features/bills/rollForward';
 import { notificationSubscriptions } from '../features/notifications/subscriptions';
 import { portfolioSubscriptions } from '../features/portfolio/subscriptions';
+import { startDoneAtBackfill } from '../features/tasks/doneAtBackfill';
 import { startTimeUpdates } from '../store/createTimeStore';
 
 // Work that follows the records. Each takes the app context and returns its stop function.
 const SUBSCRIPTIONS = [
   startSaveRetry,
   startBillRollForward,
+  startDoneAtBackfill,
   ...portfolioSubscriptions,
   ...assetSubscriptions,
   ...notificationSubscriptions,
@@ -36,6 +39,6 @@ export function startApp(appContext) {
       }
     }),
   ];
-  store.loadRecords();
+  openRecords(appContext);
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createPersistence } from './persistence';
-import { StoredDataError } from './readStorage';
+import { isStorageEmpty, StoredDataError } from './readStorage';
 import { trackUserChanges } from './userChanges';
 
 function assertCollectionShapes(collections, initialRecords) {
@@ -26,6 +26,8 @@ export function createAppStore({ storage, initialRecords }) {
     hasSaveFailed: false,
     // Changes when replaceRecords succeeds. Work that refers to the previous records must stop.
     replacementCount: 0,
+    // Counts the calls of `dispatch` that changed the records.
+    userChangeCount: 0,
   }));
 
   let lastStorageTask = Promise.resolve();
@@ -65,6 +67,8 @@ export function createAppStore({ storage, initialRecords }) {
   function dispatch(action, ...args) {
     const currentRecords = records.getState();
     applyChanges(trackUserChanges(currentRecords, action(currentRecords, ...args)));
+    if (records.getState() === currentRecords) return;
+    status.setState(({ userChangeCount }) => ({ userChangeCount: userChangeCount + 1 }));
   }
 
   /** Runs an action that the app starts itself, such as rolling a due date forward. */
@@ -72,10 +76,21 @@ export function createAppStore({ storage, initialRecords }) {
     applyChanges(action(records.getState(), ...args));
   }
 
-  function loadRecords() {
+  /** Writes an empty manifest after `onEmptyStorage`, so that the next launch does not call it. */
+  async function initializeEmptyStorage(onEmptyStorage) {
+    if (!(await isStorageEmpty(storage))) return;
+    await onEmptyStorage();
+    // A full disk must not block the launch. The first successful save writes the manifest too.
+    await persistence.saveCollections({}).catch(() => {});
+  }
+
+  /** `onEmptyStorage` runs before the records are ready, and can reject with a StoredDataError. */
+  function loadRecords({ onEmptyStorage } = {}) {
     return enqueueStorageTask(async () => {
       try {
         const collections = await persistence.loadCollections();
+        const hasCollections = Object.keys(collections).length > 0;
+        if (onEmptyStorage && !hasCollections) await initializeEmptyStorage(onEmptyStorage);
         assertCollectionShapes(collections, initialRecords);
         records.setState({ ...initialRecords, ...collections }, true);
         status.setState({ phase: 'ready', recoveryReason: null });

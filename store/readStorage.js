@@ -1,7 +1,7 @@
 import { SCHEMA_VERSION } from './migrations';
 import { isAppKey, listChunkKeys, listManifestChunkKeys, MANIFEST_KEY } from './storageFormat';
 
-/** `reason` is `damaged` or `newerVersion`. */
+/** `reason` is `damaged`, `missing` or `newerVersion`. */
 export class StoredDataError extends Error {
   constructor(reason, message, options) {
     super(message, options);
@@ -47,11 +47,24 @@ function parseCollection(name, manifestEntry, valuesByKey) {
   return parseStoredJson(chunks.join(''), name);
 }
 
+export async function isStorageEmpty(storage) {
+  return !(await storage.getAllKeys()).some(isAppKey);
+}
+
+/** Returns each of the app's keys with its unparsed value, or with null when that read fails. */
+export async function readRawValues(storage) {
+  const rawValues = {};
+  for (const key of (await storage.getAllKeys()).filter(isAppKey)) {
+    rawValues[key] = await storage.getItem(key).catch(() => null);
+  }
+  return rawValues;
+}
+
 /** Reads the committed revision. Never writes or removes. */
 export async function readStorage(storage) {
   const manifestText = await storage.getItem(MANIFEST_KEY);
   if (manifestText === null) {
-    if ((await storage.getAllKeys()).some(isAppKey)) {
+    if (!(await isStorageEmpty(storage))) {
       throw new StoredDataError('damaged', 'Storage holds chunks but no manifest');
     }
     return { schemaVersion: SCHEMA_VERSION, manifestEntries: {}, collections: {} };

@@ -1,3 +1,9 @@
 export function createFakeClipboard() {
-  return {};
+  let content = '';
+  return {
+    readText: async () => content,
+    writeText: async (text) => {
+      content = text;
+    },
+  };
 }
