@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { addDays, convertDateToDay, convertDateToTime, getWeekdayIndex } from '../../utils/days';
 
 export function isResettingList(list) {
@@ -23,4 +24,8 @@ export function countDoneTasks(tasks, lastResetDay) {
 /** Returns the local wall-clock time, `YYYY-MM-DDTHH:mm`. */
 export function convertDateToDoneAt(date) {
   return `${convertDateToDay(date)}T${convertDateToTime(date)}`;
+}
+
+export function formatProgress(doneCount, taskCount) {
+  return t('tasks.progress', { doneCount, taskCount });
 }

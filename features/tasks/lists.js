@@ -13,3 +13,21 @@ export function findDailyList(taskLists) {
 export function listTasks(tasks, listId) {
   return sortByOrder(tasks.filter((task) => task.listId === listId));
 }
+
+/** Returns `[{ name, targetIndex }]` for the task at `index`, without two moves to the same index. */
+export function listPossibleMoves(index, taskCount) {
+  const lastIndex = taskCount - 1;
+  return [
+    index > 1 && { name: 'top', targetIndex: 0 },
+    index > 0 && { name: 'up', targetIndex: index - 1 },
+    index < lastIndex && { name: 'down', targetIndex: index + 1 },
+    index < lastIndex - 1 && { name: 'bottom', targetIndex: lastIndex },
+  ].filter(Boolean);
+}
+
+/** Returns at most `maxCount` of `tasks` in their order. Preferred tasks are the last to go. */
+export function limitTasks(tasks, maxCount, isPreferred) {
+  const rankedTasks = [...tasks.filter(isPreferred), ...tasks.filter((task) => !isPreferred(task))];
+  const keptTasks = new Set(rankedTasks.slice(0, maxCount));
+  return tasks.filter((task) => keptTasks.has(task));
+}

@@ -29,3 +29,13 @@ export function convertEndToPickerTime(end) {
 export function convertPickerTimeToEnd(pickerTime) {
   return pickerTime === START_OF_DAY ? END_OF_DAY : pickerTime;
 }
+
+/** Returns the next full hour after `time`, or the last hour of the day. */
+export function getDefaultStart(time) {
+  const nextHour = Math.floor(convertTimeToMinutes(time) / MINUTES_PER_HOUR) + 1;
+  return convertMinutesToTime(Math.min(nextHour, HOURS_PER_DAY - 1) * MINUTES_PER_HOUR);
+}
+
+export function isTimeWithin(time, { start, end }) {
+  return start <= time && time < end;
+}
