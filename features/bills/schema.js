@@ -46,6 +46,7 @@ export function createBillFormSchema(existingBill) {
     endDate >= parent.nextDue || parent.nextDue === existingBill?.nextDue;
 
   return billSchema.pick(['name', 'amount', 'currency', 'frequency', 'nextDue', 'icon']).shape({
+    alertDaysBefore: billSchema.fields.alertDaysBefore,
     sectionId: idSchema.nullable(),
     newSectionName: string().when('sectionId', { is: NEW_SECTION_ID, then: () => nameSchema }),
     exchangeRate: exchangeRateSchema.nullable(),

@@ -19,6 +19,13 @@ export function findFirstDayAhead(time, localTime) {
   return time > localTime.time ? localTime.today : addDays(localTime.today, 1);
 }
 
+/** Returns `{ day, time }`, the suggestion for a new reminder. */
+export function findNextFullHour(localTime) {
+  const hour = (Number(localTime.time.slice(0, 2)) + 1) % 24;
+  const time = `${String(hour).padStart(2, '0')}:00`;
+  return { day: findFirstDayAhead(time, localTime), time };
+}
+
 /** Returns null when a one-time reminder lies before `startDay`. */
 export function findReminderDayOnOrAfter(reminder, startDay) {
   const { day: anchorDay } = splitLocalDateTime(reminder.at);

@@ -13,13 +13,14 @@ import { TextField } from '../../../components/forms/TextField';
 import { useRecordForm } from '../../../components/forms/useRecordForm';
 import { useShowToast } from '../../../context/ToastContext';
 import { useEditedRecord } from '../../../hooks/useEditedRecord';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useCurrencySettings, useDispatch } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { createId } from '../../../utils/ids';
 import { getExchangeRate } from '../../../utils/money';
 import { saveBillForm } from '../actions';
-import { BILL_FREQUENCIES, BILL_ICON_NAMES, NEW_SECTION_ID } from '../constants';
+import { ALERT_DAY_COUNTS, BILL_FREQUENCIES, BILL_ICON_NAMES, NEW_SECTION_ID } from '../constants';
 import { useBillCommands } from '../hooks/useBillCommands';
 import { useSections } from '../hooks/useSections';
 import { BILL_ICONS } from '../icons';
@@ -29,6 +30,14 @@ const FREQUENCY_OPTIONS = BILL_FREQUENCIES.map((value) => ({
   value,
   label: t(`bills.frequencies.${value}`),
 }));
+
+const ALERT_OPTIONS = [
+  { value: null, label: t('bills.form.noAlert') },
+  ...ALERT_DAY_COUNTS.map((count) => ({
+    value: count,
+    label: t('bills.form.alertDays', { count }),
+  })),
+];
 
 const ICON_OPTIONS = [
   { value: null, label: t('bills.form.automaticIcon') },
@@ -48,6 +57,7 @@ function getInitialValues(bill, defaults) {
     nextDue: bill?.nextDue ?? defaults.nextDue,
     sectionId: bill?.sectionId ?? defaults.sectionId,
     endDate: bill?.endDate ?? null,
+    alertDaysBefore: bill?.alertDaysBefore ?? null,
     icon: bill?.icon ?? null,
     newSectionName: '',
     exchangeRate: null,
@@ -63,6 +73,7 @@ export function BillFormScreen({ route: { params } }) {
   const dispatch = useDispatch();
   const showToast = useShowToast();
   const { removeBill } = useBillCommands();
+  const { permission, requestPermission } = useNotificationPermission();
 
   const [schema] = useState(() => createBillFormSchema(bill));
   const form = useRecordForm({
@@ -85,6 +96,7 @@ export function BillFormScreen({ route: { params } }) {
     const values = { ...otherValues, ...editedDate, id: bill?.id ?? createId() };
     dispatch(saveBillForm, values, { newSectionId: createId(), today });
     showToast(t('bills.toasts.saved'));
+    if (values.alertDaysBefore !== null) requestPermission();
   }
 
   return (
@@ -139,7 +151,16 @@ export function BillFormScreen({ route: { params } }) {
           autoFocus
         />
       )}
-      <MoreOptions fieldNames={['endDate']} isInitiallyOpen={Boolean(bill?.endDate)}>
+      <MoreOptions
+        fieldNames={['endDate']}
+        isInitiallyOpen={Boolean(bill && (bill.endDate !== null || bill.alertDaysBefore !== null))}
+      >
+        <ChoiceField
+          name="alertDaysBefore"
+          label={t('bills.form.alert')}
+          hint={t(permission === 'denied' ? 'bills.form.alertDenied' : 'bills.form.alertHint')}
+          options={ALERT_OPTIONS}
+        />
         <DateField
           name="endDate"
           label={t('bills.form.endDate')}
