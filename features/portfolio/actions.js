@@ -8,7 +8,8 @@ import { upsertSnapshot } from '../../utils/history';
 import { roundForStorage } from '../../utils/money';
 import { findHoldingBySymbol } from '../quotes/symbols';
 
-function roundPreciseValue(value) {
+/** Rounds a Big to what a share count or a unit price can store. */
+export function roundPreciseValue(value) {
   return roundForStorage(value.prec(MAX_SIGNIFICANT_DIGITS, Big.roundHalfUp), PRECISE_DECIMALS);
 }
 
