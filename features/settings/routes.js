@@ -16,4 +16,16 @@ export const settingsRoutes = [
     type: 'form',
     getComponent: () => require('./screens/ExchangeRateFormScreen').ExchangeRateFormScreen,
   },
+  {
+    name: 'CurrencyConversionForm',
+    type: 'form',
+    getComponent: () =>
+      require('./screens/CurrencyConversionFormScreen').CurrencyConversionFormScreen,
+  },
+  {
+    name: 'About',
+    type: 'detail',
+    path: 'more/about',
+    getComponent: () => require('./screens/AboutScreen').AboutScreen,
+  },
 ];

@@ -1,11 +1,8 @@
-import { openURL } from 'expo-linking';
-
 import { DetailScreen } from '../../../components/screen/DetailScreen';
 import { useServices } from '../../../context/AppContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { useShowToast } from '../../../context/ToastContext';
 import { useBottomClearance } from '../../../hooks/useBottomClearance';
-import { t } from '../../../i18n';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 
 function createPageHtml({ title, bodyHtml, colors, bottomPadding }) {
   return `<!doctype html>
@@ -31,18 +28,14 @@ export function LegalDocument({ title, bodyHtml }) {
   const { WebView } = useServices();
   const { colors } = useTheme();
   const bottomPadding = useBottomClearance();
-  const showToast = useShowToast();
-
-  function openOutsideLink(url) {
-    if (url.startsWith('https://')) openURL(url).catch(() => showToast(t('legal.linkFailed')));
-  }
+  const openLink = useOpenLink();
 
   return (
     <DetailScreen title={title}>
       <WebView
         title={title}
         html={createPageHtml({ title, bodyHtml, colors, bottomPadding })}
-        onOpenLink={openOutsideLink}
+        onOpenLink={openLink}
       />
     </DetailScreen>
   );

@@ -38,12 +38,13 @@ function RateRow({ currency, onPress }) {
 export function ExchangeRatesScreen() {
   const settings = useCurrencySettings();
   const bills = useRecords((records) => records.bills);
+  const holdings = useRecords((records) => records.holdings);
   const openScreen = useOpenScreen();
   const pickCurrency = useCurrencyPicker();
   const showToast = useShowToast();
   const { baseCurrency } = settings;
   const currencies = [
-    ...listCurrenciesWithoutRate(bills, settings),
+    ...listCurrenciesWithoutRate([...bills, ...holdings], settings),
     ...Object.keys(settings.exchangeRates).sort(),
   ];
 

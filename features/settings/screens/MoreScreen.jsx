@@ -1,16 +1,28 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { View } from 'react-native';
 
+import { ListRow } from '../../../components/ListRow';
+import { Logo } from '../../../components/Logo';
 import { RowCard } from '../../../components/RowCard';
 import { SectionScreen } from '../../../components/screen/SectionScreen';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { SettingRow } from '../../../components/SettingRow';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
 import { AppLockRow } from '../../app-lock/components/AppLockRow';
+import {
+  DeleteAllRow,
+  ExportRow,
+  ImportRow,
+  RestorePointsRow,
+} from '../../backup/components/DataRows';
 import { NotificationsRow } from '../../notifications/components/NotificationsRow';
 import { LivePricesRow } from '../../quotes/components/LivePricesRow';
 import { AppearanceRow } from '../components/AppearanceRow';
+import { BaseCurrencyRow } from '../components/BaseCurrencyRow';
 import { HapticsRow } from '../components/HapticsRow';
+import { HideAmountsRow } from '../components/HideAmountsRow';
 
 export function MoreScreen() {
   const openScreen = useOpenScreen();
@@ -18,6 +30,7 @@ export function MoreScreen() {
     <SectionScreen>
       <ScrollContent className="pt-1">
         <RowCard>
+          <BaseCurrencyRow />
           <SettingRow
             icon={ArrowLeftRight}
             title={t('settings.rates.title')}
@@ -27,8 +40,27 @@ export function MoreScreen() {
           <HapticsRow />
           <NotificationsRow />
           <LivePricesRow />
-          <AppLockRow />
         </RowCard>
+        <SectionHeader title={t('settings.yourData')} />
+        <RowCard>
+          <AppLockRow />
+          <HideAmountsRow />
+          <ExportRow />
+          <ImportRow />
+          <RestorePointsRow />
+          <DeleteAllRow />
+        </RowCard>
+        <View className="pt-3">
+          <RowCard>
+            <ListRow
+              leading={<Logo size={40} />}
+              title={t('settings.about.row')}
+              subtitle={t('settings.about.summary')}
+              hasChevron
+              onPress={() => openScreen('About')}
+            />
+          </RowCard>
+        </View>
       </ScrollContent>
     </SectionScreen>
   );
