@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
+import { HideAmountsButton } from './HideAmountsButton';
 import { Amount } from '../../../components/Amount';
 import { Button } from '../../../components/Button';
 import { HeroCard } from '../../../components/HeroCard';
@@ -49,9 +50,12 @@ export function LeftOverCard() {
       <HeroCard className="gap-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="max-w-full">
-            <Text variant="caption" weight="medium" tone="heroSecondary">
-              {t('dashboard.leftOver')}
-            </Text>
+            <View className="z-10 flex-row items-center">
+              <Text variant="caption" weight="medium" tone="heroSecondary" className="shrink">
+                {t('dashboard.leftOver')}
+              </Text>
+              <HideAmountsButton />
+            </View>
             <Amount testID="dashboard-left-over" value={leftOver} variant="figure" tone="white" />
           </View>
           <SavingsRateRing savingsRate={savingsRate} />

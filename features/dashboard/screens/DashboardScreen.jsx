@@ -14,6 +14,7 @@ import { WelcomeCard } from '../components/WelcomeCard';
 
 export function DashboardScreen() {
   const isOnboardingDone = useSetting('onboardingDone');
+  const hiddenCards = useSetting('hiddenDashboardCards');
   return (
     <DashboardFrame>
       {/* No gap: each card brings the space above it, so an absent card takes none. */}
@@ -22,9 +23,9 @@ export function DashboardScreen() {
         <ExportPromptCard />
         <NetWorthCard />
         <NextBillsCard />
-        <TodayCard />
+        {!hiddenCards.includes('today') && <TodayCard />}
         <TodayTasksCard />
-        <HabitsCard />
+        {!hiddenCards.includes('habits') && <HabitsCard />}
         <ComingUpCard />
         <DashboardFooter />
       </ScrollContent>

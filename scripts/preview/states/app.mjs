@@ -5,6 +5,8 @@ export default [
   { name: 'dashboard', path: '/', scenarios: ALL_SCENARIOS },
   { name: 'dashboard-end', path: '/', scenarios: ['sample', 'long-text'], prepare: scrollToEnd },
   { name: 'dashboard-quick-add', path: '/', prepare: (page) => clickButton(page, 'Quick add') },
+  { name: 'dashboard-hidden', path: '/', prepare: (page) => clickButton(page, 'Hide amounts') },
+  { name: 'dashboard-cards', path: '/', prepare: (page) => clickButton(page, 'Choose cards') },
   { name: 'app-drawer', path: '/', prepare: (page) => clickButton(page, 'Open menu') },
   { name: 'app-recovery', path: '/?storage=damaged' },
   {
