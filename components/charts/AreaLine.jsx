@@ -15,8 +15,26 @@ export function PointMarker({ x, y, tone }) {
 export function AreaLine({ points, scales, pixelWidth, baselineY, tone }) {
   const color = useTheme().colors[tone];
   const gradientId = useId();
+  const lastX = scales.scaleX(points.at(-1).x);
+  const lastY = scales.scaleY(points.at(-1).y);
+  const lastMarker = <PointMarker x={lastX} y={lastY} tone={tone} />;
+
+  if (points.length === 1) {
+    return (
+      <>
+        <Path
+          d={`M0 ${lastY}H${pixelWidth}`}
+          stroke={color}
+          strokeOpacity={0.5}
+          strokeDasharray="2 4"
+        />
+        <Circle cx={lastX} cy={lastY} r={12} fill={color} fillOpacity={0.16} />
+        {lastMarker}
+      </>
+    );
+  }
+
   const linePath = createLinePath(downsamplePoints(points, pixelWidth), scales);
-  const lastPoint = points.at(-1);
   return (
     <>
       <Defs>
@@ -37,7 +55,7 @@ export function AreaLine({ points, scales, pixelWidth, baselineY, tone }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <PointMarker x={scales.scaleX(lastPoint.x)} y={scales.scaleY(lastPoint.y)} tone={tone} />
+      {lastMarker}
     </>
   );
 }

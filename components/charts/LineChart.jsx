@@ -10,21 +10,24 @@ import { ChartCursor } from './ChartCursor';
 import { createLinePath, createScale, downsamplePoints, getYExtent } from './lineGeometry';
 import { createValueAxis } from './valueAxis';
 
-const CHART_HEIGHT = 136;
-const Y_AXIS_WIDTH = 50;
+const CHART_HEIGHT = 140;
 const INSET = 8;
 const AXIS_LABEL_HEIGHT = 14;
+const AXIS_LABEL_GAP = 6;
+// A digit of the axis text at its largest font scale.
+const AXIS_CHARACTER_WIDTH = 8;
+const MIN_SPAN_FOR_ROUNDED_MIDDLE = 20;
 
-function XAxis({ points, formatX }) {
+function XAxis({ points, formatX, width }) {
   const [first, last] = [points[0].x, points.at(-1).x];
   const middle = (first + last) / 2;
-  const hasMiddle = Number.isInteger(middle) || last - first > 20;
+  const hasMiddle = Number.isInteger(middle) || last - first > MIN_SPAN_FOR_ROUNDED_MIDDLE;
   const values = hasMiddle ? [first, Math.round(middle), last] : [first, last];
   const labels = [...new Set(values.map(formatX))];
   return (
     <View
       className={`flex-row pt-1 ${labels.length > 1 ? 'justify-between' : 'justify-center'}`}
-      style={{ marginRight: Y_AXIS_WIDTH }}
+      style={{ width }}
     >
       {labels.map((text) => (
         <Text key={text} variant="axis" tone="secondary">
@@ -70,10 +73,12 @@ export function LineChart({ points, comparison, tone = 'primary', formatX, descr
   const { colors } = useTheme();
   const { formatAmount } = useFormatter();
   const width = useCardContentWidth();
-  const plotWidth = width - Y_AXIS_WIDTH;
   const { domain, tickValues } = createValueAxis(
     getYExtent(points.concat(comparison?.points ?? [])),
   );
+  const tickLabels = tickValues.map((value) => formatAmount(value, { style: 'compact' }));
+  const maxLabelLength = Math.max(...tickLabels.map((text) => text.length));
+  const plotWidth = width - AXIS_LABEL_GAP - maxLabelLength * AXIS_CHARACTER_WIDTH;
   const scales = {
     scaleX: createScale([points[0].x, points.at(-1).x], [2, plotWidth - INSET]),
     scaleY: createScale(domain, [CHART_HEIGHT - INSET, INSET]),
@@ -104,7 +109,7 @@ export function LineChart({ points, comparison, tone = 'primary', formatX, descr
             tone={tone}
           />
         </Svg>
-        {tickValues.map((value) => (
+        {tickValues.map((value, index) => (
           <Text
             key={value}
             variant="axis"
@@ -112,7 +117,7 @@ export function LineChart({ points, comparison, tone = 'primary', formatX, descr
             className="absolute right-0"
             style={{ top: scales.scaleY(value) - AXIS_LABEL_HEIGHT / 2 }}
           >
-            {formatAmount(value, { style: 'compact' })}
+            {tickLabels[index]}
           </Text>
         ))}
         <ChartCursor
@@ -124,7 +129,7 @@ export function LineChart({ points, comparison, tone = 'primary', formatX, descr
           tone={tone}
         />
       </View>
-      <XAxis points={points} formatX={formatX} />
+      <XAxis points={points} formatX={formatX} width={plotWidth} />
       {comparison && <ComparisonLegend label={comparison.label} />}
     </View>
   );

@@ -8,8 +8,10 @@ export const BLOCK_PADDING = 10;
 const BLOCK_GAP = 4;
 // A smaller fraction of the area would be narrower than the gap, and so invisible.
 const MIN_AREA_FRACTION = 0.025;
-// The widest average advance of Inter's letters and bold digits, as a fraction of the font size.
-const CHARACTER_WIDTH_RATIO = 0.62;
+// Inter's average character width, as a fraction of the font size. Amounts are bold.
+const CHARACTER_WIDTH_RATIOS = { name: 0.6, amount: 0.64 };
+const ICON_ROW_HEIGHT = 26;
+const SHARE_WIDTH = 48;
 
 /** Returns `{ group, x, y, width, height }` for each group with a subtotal above 0, largest first. */
 export function calculateBlocks(groups, width, height) {
@@ -25,11 +27,12 @@ export function calculateBlocks(groups, width, height) {
   const root = hierarchy({ children })
     .sum(({ weight = 0 }) => weight)
     .sort((left, right) => right.value - left.value);
-  treemap()
+  const applyLayout = treemap()
     .tile(treemapSquarify.ratio(1))
     .size([width, height])
     .paddingInner(BLOCK_GAP)
-    .round(true)(root);
+    .round(true);
+  applyLayout(root);
 
   return root.children.map(({ data, x0, y0, x1, y1 }) => ({
     group: data.group,
@@ -40,16 +43,28 @@ export function calculateBlocks(groups, width, height) {
   }));
 }
 
-function estimateLineSize({ text, variant }, fontScale) {
+function estimateLineSize({ text, variant }, characterWidthRatio, fontScale) {
   const { size, lineHeight, maxScale } = TEXT_VARIANTS[variant];
   const scale = Math.min(fontScale, maxScale);
-  return { width: text.length * size * scale * CHARACTER_WIDTH_RATIO, height: lineHeight * scale };
+  return { width: text.length * size * scale * characterWidthRatio, height: lineHeight * scale };
+}
+
+/** Returns null when the lines do not fit `block`. */
+function fitLabel(block, name, amount, fontScale) {
+  const nameSize = estimateLineSize(name, CHARACTER_WIDTH_RATIOS.name, fontScale);
+  const amountSize = estimateLineSize(amount, CHARACTER_WIDTH_RATIOS.amount, fontScale);
+  const freeWidth = block.width - 2 * BLOCK_PADDING - Math.max(nameSize.width, amountSize.width);
+  const freeHeight = block.height - 2 * BLOCK_PADDING - nameSize.height - amountSize.height;
+  if (freeWidth < 0 || freeHeight < 0) return null;
+  const hasIconRow = freeHeight >= ICON_ROW_HEIGHT;
+  return { name, amount, hasIconRow, hasInlineShare: !hasIconRow && freeWidth >= SHARE_WIDTH };
 }
 
 /**
- * Returns the largest label that fits `block` without wrapping, or null when none does.
+ * Returns the largest label that fits `block` without wrapping, or null when none does. A label with
+ * room for the percentage is preferred.
  *
- * @returns `{ name, amount, freeHeight }`; each line is `{ text, variant }`
+ * @returns `{ name, amount, hasIconRow, hasInlineShare }`; the first two are `{ text, variant }`
  */
 export function chooseBlockLabel(block, { name, exactAmount, compactAmount }, fontScale) {
   const candidates = [
@@ -58,16 +73,15 @@ export function chooseBlockLabel(block, { name, exactAmount, compactAmount }, fo
     ['axis', 'cell', exactAmount],
     ['axis', 'cell', compactAmount],
   ];
-  for (const [nameVariant, amountVariant, amount] of candidates) {
-    const lines = {
-      name: { text: name, variant: nameVariant },
-      amount: { text: amount, variant: amountVariant },
-    };
-    const nameSize = estimateLineSize(lines.name, fontScale);
-    const amountSize = estimateLineSize(lines.amount, fontScale);
-    const freeWidth = block.width - 2 * BLOCK_PADDING - Math.max(nameSize.width, amountSize.width);
-    const freeHeight = block.height - 2 * BLOCK_PADDING - nameSize.height - amountSize.height;
-    if (freeWidth >= 0 && freeHeight >= 0) return { ...lines, freeHeight };
-  }
-  return null;
+  const labels = candidates
+    .map(([nameVariant, amountVariant, amount]) =>
+      fitLabel(
+        block,
+        { text: name, variant: nameVariant },
+        { text: amount, variant: amountVariant },
+        fontScale,
+      ),
+    )
+    .filter(Boolean);
+  return labels.find((label) => label.hasIconRow || label.hasInlineShare) ?? labels[0] ?? null;
 }

@@ -11,7 +11,6 @@ import { BLOCK_PADDING } from '../mapLayout';
 // White text has enough contrast only on the light palette's tones, so both themes use them.
 const BLOCK_COLORS = PALETTES.light;
 const MIN_TOUCH_SIZE = 44;
-const ICON_ROW_HEIGHT = 26;
 
 function BlockShapes({ blocks, width, height }) {
   const gradientId = useId();
@@ -21,7 +20,7 @@ function BlockShapes({ blocks, width, height }) {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset={0} stopColor={BLOCK_COLORS.text} stopOpacity={0} />
-            <Stop offset={1} stopColor={BLOCK_COLORS.text} stopOpacity={0.24} />
+            <Stop offset={1} stopColor={BLOCK_COLORS.text} stopOpacity={0.16} />
           </LinearGradient>
         </Defs>
         {blocks.map(({ group, label, ...frame }) => {
@@ -38,27 +37,34 @@ function BlockShapes({ blocks, width, height }) {
   );
 }
 
-function BlockLabel({ group, label: { name, amount, freeHeight } }) {
-  const hasIconRow = freeHeight >= ICON_ROW_HEIGHT;
+function ShareText({ group, variant }) {
+  if (group.share === null) return null;
+  return (
+    <Text variant={variant} weight="semibold" tone="white">
+      {group.share}
+    </Text>
+  );
+}
+
+function BlockLabel({ group, label: { name, amount, hasIconRow, hasInlineShare } }) {
   return (
     <View className={`flex-1 self-stretch ${hasIconRow ? 'justify-between' : 'justify-center'}`}>
       {hasIconRow && (
         <View className="flex-row items-center justify-between">
           <Icon icon={GROUP_STYLES[group.key].icon} tone="white" />
-          {group.share && (
-            <Text variant={name.variant} weight="semibold" tone="white">
-              {group.share}
-            </Text>
-          )}
+          <ShareText group={group} variant={name.variant} />
         </View>
       )}
-      <View>
-        <Text variant={name.variant} tone="white">
-          {name.text}
-        </Text>
-        <Text variant={amount.variant} weight="bold" tone="white">
-          {amount.text}
-        </Text>
+      <View className="flex-row items-center justify-between">
+        <View className="shrink">
+          <Text variant={name.variant} tone="white">
+            {name.text}
+          </Text>
+          <Text variant={amount.variant} weight="bold" tone="white">
+            {amount.text}
+          </Text>
+        </View>
+        {hasInlineShare && <ShareText group={group} variant={name.variant} />}
       </View>
     </View>
   );
@@ -71,13 +77,16 @@ function BlockButton({ block: { group, label, x, y, width, height }, onPress }) 
       testID={`map-block-${group.key}`}
       aria-label={[group.name, group.exactAmount, group.share].filter(Boolean).join(', ')}
       className="absolute items-center justify-center rounded-button active:bg-heroDivider"
-      style={{ left: x, top: y, width, height, padding: BLOCK_PADDING }}
+      style={{ left: x, top: y, width, height, padding: label ? BLOCK_PADDING : 0 }}
       onPress={() => onPress(group.key)}
     >
       {label ? (
         <BlockLabel group={group} label={label} />
       ) : (
-        <Icon icon={GROUP_STYLES[group.key].icon} tone="white" />
+        <>
+          <Icon icon={GROUP_STYLES[group.key].icon} tone="white" />
+          <ShareText group={group} variant="axis" />
+        </>
       )}
     </Pressable>
   );

@@ -28,7 +28,7 @@ function ChangeTag({ history, snapshots, range }) {
 
   const startDay = snapshots[0].date;
   const isRangeCovered = history.some(({ date }) => date < startDay);
-  const amount = formatAmount(change, CHANGE_FORMAT);
+  const amount = change.eq(0) ? t('assets.change.none') : formatAmount(change, CHANGE_FORMAT);
   const label = isRangeCovered
     ? t('assets.change.inRange', { amount, range: t(`common.chart.ranges.${range}`) })
     : t('assets.change.since', { amount, day: formatShortDay(startDay, today) });
@@ -46,24 +46,25 @@ export function NetWorthChartCard({ netWorth }) {
   );
 
   return (
-    <Card className="gap-3">
+    <Card className="gap-3 pt-3">
       <View>
-        <Text variant="caption" tone="secondary">
-          {t('assets.netWorth')}
-        </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Amount
-            testID="assets-net-worth"
-            value={netWorth.total}
-            format={VALUE_FORMAT}
-            variant="figure"
-          />
+        {/* The tag is beside the caption, where a longer change does not move the range control. */}
+        <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" tone="secondary">
+            {t('assets.netWorth')}
+          </Text>
           {netWorth.isPartial ? (
             <Tag label={t('assets.partial.label')} tone="warning" />
           ) : (
             <ChangeTag history={history} snapshots={snapshots} range={range} />
           )}
         </View>
+        <Amount
+          testID="assets-net-worth"
+          value={netWorth.total}
+          format={VALUE_FORMAT}
+          variant="figure"
+        />
       </View>
       <HistoryChart
         name={t('assets.netWorth')}

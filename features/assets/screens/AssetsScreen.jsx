@@ -15,6 +15,7 @@ import { IncludePortfolioCard } from '../components/IncludePortfolioCard';
 import { NetWorthChartCard } from '../components/NetWorthChartCard';
 import { PartialNetWorthNotice } from '../components/PartialNetWorthNotice';
 import { LIABILITY_GROUP_KEY, VALUE_FORMAT } from '../constants';
+import { useIncludedPriceRefresh } from '../hooks/useIncludedPriceRefresh';
 import { useNetWorth } from '../hooks/useNetWorth';
 
 function GroupHeader({ group: { key, subtotal } }) {
@@ -49,6 +50,7 @@ function NoAssetsView({ netWorth, onAdd }) {
 }
 
 export function AssetsScreen() {
+  useIncludedPriceRefresh();
   const netWorth = useNetWorth();
   const openScreen = useOpenScreen();
   const openNewAssetForm = () => openScreen('AssetForm');

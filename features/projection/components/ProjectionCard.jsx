@@ -14,14 +14,13 @@ import { projectNetWorth, roundEstimate, splitNetWorth } from '../projection';
 
 const ESTIMATE_FORMAT = { style: 'whole' };
 
-function AssumptionSummary({ assumptions: { monthlySaving, growthPct }, extraSaving }) {
-  const { formatAmount, formatNumber } = useFormatter();
+function SavingSummary({ monthlySaving, extraSaving }) {
+  const { formatAmount } = useFormatter();
   const savings = extraSaving.gt(0) ? [monthlySaving, extraSaving] : [monthlySaving];
   return (
     <Text variant="caption" tone="secondary">
-      {t(growthPct < 0 ? 'projection.summary.shrinking' : 'projection.summary.growing', {
-        saving: savings.map((amount) => formatAmount(amount, { style: 'trimmed' })).join(' + '),
-        percent: formatNumber(Math.abs(growthPct)),
+      {t('projection.saving', {
+        amount: savings.map((amount) => formatAmount(amount, { style: 'trimmed' })).join(' + '),
       })}
     </Text>
   );
@@ -56,6 +55,7 @@ function ProjectionChart({ values }) {
 /** `extraSaving` is the Big monthly amount that the cancelled bills add to the saving. */
 export function ProjectionCard({ netWorth, assumptions, extraSaving }) {
   const openScreen = useOpenScreen();
+  const { formatNumber } = useFormatter();
   const values = projectNetWorth({
     ...splitNetWorth(netWorth),
     ...assumptions,
@@ -74,12 +74,12 @@ export function ProjectionCard({ netWorth, assumptions, extraSaving }) {
           format={ESTIMATE_FORMAT}
           variant="figure"
         />
-        <AssumptionSummary assumptions={assumptions} extraSaving={extraSaving} />
+        <SavingSummary monthlySaving={assumptions.monthlySaving} extraSaving={extraSaving} />
       </View>
       <ProjectionChart values={values} />
       <View className="-mb-3 flex-row items-center gap-3">
         <Text variant="caption" tone="secondary" className="flex-1 py-3">
-          {t('projection.disclaimer')}
+          {t('projection.illustration', { percent: formatNumber(assumptions.growthPct) })}
         </Text>
         <TextLink label={t('projection.adjust')} onPress={() => openScreen('ProjectionForm')} />
       </View>
