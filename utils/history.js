@@ -1,5 +1,3 @@
-import { greatest } from 'd3-array';
-
 import { sortBy } from './collections';
 import { addMonths } from './days';
 
@@ -10,6 +8,9 @@ const MONTH_COUNTS_BY_RANGE = { '1M': 1, '6M': 6, '1Y': 12, All: null };
 export const HISTORY_RANGES = Object.keys(MONTH_COUNTS_BY_RANGE);
 
 const getDate = ({ date }) => date;
+
+const isInDateOrder = (snapshots) =>
+  snapshots.every(({ date }, index) => index === 0 || snapshots[index - 1].date < date);
 
 /** Adds `snapshot`, or replaces the one of the same day. */
 export function upsertSnapshot(snapshots, snapshot) {
@@ -22,10 +23,9 @@ export function upsertSnapshot(snapshots, snapshot) {
  * snapshot, so the last one before `startDay` is repeated on that day, and the latest on `today`.
  */
 export function selectHistorySince(snapshots, startDay, today) {
-  const snapshotsInRange = snapshots.filter(({ date }) => date > startDay && date <= today);
-  const earlierSnapshots = snapshots.filter(({ date }) => date <= startDay);
-  const selected = sortBy(snapshotsInRange, getDate);
-  const openingSnapshot = greatest(earlierSnapshots, getDate);
+  const orderedSnapshots = isInDateOrder(snapshots) ? snapshots : sortBy(snapshots, getDate);
+  const selected = orderedSnapshots.filter(({ date }) => date > startDay && date <= today);
+  const openingSnapshot = orderedSnapshots.findLast(({ date }) => date <= startDay);
   if (openingSnapshot) selected.unshift({ ...openingSnapshot, date: startDay });
   const latestSnapshot = selected.at(-1);
   if (latestSnapshot?.date < today) selected.push({ ...latestSnapshot, date: today });

@@ -25,7 +25,7 @@ test('opens the assets of a block', async () => {
 test('opens a block that is too small to tap from the list under the map', async () => {
   await renderMap([buildAsset({ value: 30 }), CAR]);
 
-  await pressButton(/^Cash.*<1% of what you own/);
+  await pressButton(/<1% of what you own/);
 
   expect(screen.getByTestId('asset-savings')).toBeOnTheScreen();
 });
