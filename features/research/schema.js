@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { createTest, idSchema, instantSchema, symbolSchema } from '../../utils/fieldSchemas';
+import { typedSymbolSchema } from '../quotes/schema';
 
 const createBlankableTextSchema = (maxLength) =>
   string().test(createTest('maxLength', (text) => text.length <= maxLength, { max: maxLength }));
@@ -26,4 +27,4 @@ export const researchNoteSchema = object({
   updatedAt: instantSchema.defined(),
 });
 
-export const watchItemFormSchema = watchItemSchema.pick(['symbol', 'industry']);
+export const watchItemFormSchema = object({ symbol: typedSymbolSchema, industry: industrySchema });
