@@ -1,1 +1,8 @@
-export const marketRoutes = [];
+export const marketRoutes = [
+  {
+    name: 'Markets',
+    type: 'section',
+    path: 'investments/markets',
+    getComponent: () => require('./screens/MarketsScreen').MarketsScreen,
+  },
+];
