@@ -1,1 +1,8 @@
-export const companyRoutes = [];
+export const companyRoutes = [
+  {
+    name: 'Company',
+    type: 'detail',
+    path: 'company/:symbol',
+    getComponent: () => require('./screens/CompanyScreen').CompanyScreen,
+  },
+];

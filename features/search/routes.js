@@ -1,1 +1,8 @@
-export const searchRoutes = [];
+export const searchRoutes = [
+  {
+    name: 'Search',
+    type: 'detail',
+    path: 'search',
+    getComponent: () => require('./screens/SearchScreen').SearchScreen,
+  },
+];

@@ -1,0 +1,14 @@
+import { clickButton } from '../actions.mjs';
+
+export default [
+  { name: 'company-covered', path: '/company/AAPL', scenarios: ['empty', 'sample'] },
+  {
+    name: 'company-notes',
+    path: '/company/MSFT',
+    scenarios: ['sample', 'long-text'],
+    prepare: (page) => clickButton(page, /^\d notes?$/),
+  },
+  { name: 'company-uncovered', path: '/company/CVX' },
+  { name: 'company-unknown', path: '/company/WWWWWWWWWWWWWWWWW.WW', scenario: 'long-text' },
+  { name: 'company-invalid', path: '/company/not%20a%20symbol' },
+];
