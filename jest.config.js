@@ -40,6 +40,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'rules',
       testMatch: ['**/*.test.js'],
+      transform: { '\\.m?jsx?$': 'babel-jest' },
       setupFilesAfterEnv: ['<rootDir>/test/setup/common.js'],
     },
     createScreenProject('ios'),
