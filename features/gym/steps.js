@@ -4,7 +4,7 @@ import { addDays } from '../../utils/days';
 
 /**
  * Summarises the seven days from `startDay`. A day without an entry has `steps: null`. `percent`
- * rounds down, so that 100 means reached, and can exceed 100.
+ * rounds down, so that 100 means reached.
  */
 export function summarizeStepWeek(stepDays, startDay, stepGoal) {
   const days = createRange(DAYS_PER_WEEK).map((dayIndex) => {
@@ -16,6 +16,6 @@ export function summarizeStepWeek(stepDays, startDay, stepGoal) {
     days,
     totalSteps,
     remainingSteps: Math.max(stepGoal - totalSteps, 0),
-    percent: Math.floor((totalSteps * 100) / stepGoal),
+    percent: Math.min(Math.floor((totalSteps * 100) / stepGoal), 100),
   };
 }
