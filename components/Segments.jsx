@@ -27,7 +27,7 @@ function SelectionIndicator({ index, count }) {
   );
 }
 
-/** Chooses one of two to four `options`, `[{ value, label }]`. They wrap at large font scales. */
+/** Chooses one of a few short `options`, `[{ value, label }]`. They wrap at large font scales. */
 export function Segments({ label, options, value, onChange, role = 'tab' }) {
   const { isLargeText } = useTheme();
   const playHaptic = useHaptics();
