@@ -30,7 +30,9 @@ export function createAppLock({ services, store, systemPrompts }, showToast) {
   function applySetting(isEnabled) {
     const wasEnabled = state.getState().isEnabled === true;
     state.setState(isEnabled ? { isEnabled } : { isEnabled, isLocked: false, isObscured: false });
-    if (isEnabled !== wasEnabled) authentication.setAppSwitcherProtection(isEnabled);
+    if (isEnabled === wasEnabled) return;
+    promptAbsenceStartMs = null;
+    authentication.setAppSwitcherProtection(isEnabled);
   }
 
   async function readSetting() {
@@ -46,6 +48,8 @@ export function createAppLock({ services, store, systemPrompts }, showToast) {
       if (isEnabled) await secureStorage.setItem(SECURE_STORAGE_KEYS.appLock, ENABLED_VALUE);
       else await secureStorage.removeItem(SECURE_STORAGE_KEYS.appLock);
       applySetting(isEnabled);
+      // A launch with empty storage counts as a new install, which removes the setting.
+      store.requestSave();
     } catch {
       showToast(t('appLock.saveFailed'));
     }

@@ -121,6 +121,23 @@ test.each([
   expect(getState().isLocked).toBe(expected);
 });
 
+test('forgets an absence behind the prompt that turned the lock off', async () => {
+  const { authentication, setEnabled, getState } = await startLock();
+  jest.spyOn(authentication, 'authenticate').mockImplementationOnce(async () => {
+    await setAppStates('background');
+    return 'success';
+  });
+  await setEnabled(false);
+  await setAppStates('active');
+  await jest.advanceTimersByTimeAsync(600_000);
+  await setEnabled(true);
+  authentication.setResult('failure');
+
+  await setAppStates('inactive', 'active');
+
+  expect(getState().isLocked).toBe(false);
+});
+
 test('turns itself off when the phone no longer has a passcode', async () => {
   const { secureStorage, getState } = await startLock({ result: 'unavailable' });
 

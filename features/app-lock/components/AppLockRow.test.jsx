@@ -6,7 +6,7 @@ import { pressSwitch } from '../../../test/userActions';
 
 function openMore(result) {
   const authentication = createFakeAuthentication({ result });
-  return renderApp({ path: '/more', records: {}, services: { authentication } });
+  return renderApp({ path: '/more', services: { authentication } });
 }
 
 const getSwitch = () => screen.getByRole('switch', { name: /^App lock/ });
@@ -17,7 +17,7 @@ test('is off by default', async () => {
   expect(getSwitch()).not.toBeChecked();
 });
 
-test('turning it on locks the next launch', async () => {
+test('turning it on locks the next launch, also before any record is saved', async () => {
   const { services, restartApp } = await openMore('success');
   await pressSwitch(/^App lock/);
   services.authentication.setResult('failure');
