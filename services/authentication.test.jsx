@@ -38,10 +38,22 @@ test.each([
 });
 
 test.each([
-  [true, { ios: 'enableAppSwitcherProtectionAsync', android: 'preventScreenCaptureAsync' }],
-  [false, { ios: 'disableAppSwitcherProtectionAsync', android: 'allowScreenCaptureAsync' }],
-])("app switcher protection %s calls the platform's function", (isProtected, functionNames) => {
+  [
+    true,
+    {
+      ios: ScreenCapture.enableAppSwitcherProtectionAsync,
+      android: ScreenCapture.preventScreenCaptureAsync,
+    },
+  ],
+  [
+    false,
+    {
+      ios: ScreenCapture.disableAppSwitcherProtectionAsync,
+      android: ScreenCapture.allowScreenCaptureAsync,
+    },
+  ],
+])("app switcher protection %s calls the platform's function", (isProtected, libraryFunctions) => {
   authentication.setAppSwitcherProtection(isProtected);
 
-  expect(ScreenCapture[functionNames[Platform.OS]]).toHaveBeenCalledTimes(1);
+  expect(libraryFunctions[Platform.OS]).toHaveBeenCalledTimes(1);
 });

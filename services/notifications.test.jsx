@@ -11,15 +11,17 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: require('../app.config') },
 }));
-jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
-  startActivityAsync: jest.fn(),
-}));
-// A copy of the exports, because jest.spyOn cannot replace a re-export's getter.
-jest.mock('expo-notifications', () => ({
-  __esModule: true,
-  ...jest.requireActual('expo-notifications'),
-}));
+// The preset lacks the Android-only native modules that these two packages need in order to load.
+jest.mock('expo-intent-launcher', () => {
+  globalThis.expo.modules.ExpoIntentLauncher = {};
+  return { ...jest.requireActual('expo-intent-launcher'), startActivityAsync: jest.fn() };
+});
+jest.mock('expo-notifications', () => {
+  globalThis.expo.modules.ExpoNotificationChannelManager = {};
+  globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
+  // A copy of the exports, because jest.spyOn cannot replace a re-export's getter.
+  return { __esModule: true, ...jest.requireActual('expo-notifications') };
+});
 
 const isAndroid = Platform.OS === 'android';
 

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { NumberField } from '../../../components/forms/NumberField';
 import { TextField } from '../../../components/forms/TextField';
@@ -12,25 +11,14 @@ import { useNotificationPermission } from '../../../hooks/useNotificationPermiss
 import { useDispatch } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
-import { createRange } from '../../../utils/collections';
-import { formatDay } from '../../../utils/dayFormat';
-import { joinDay, splitDay } from '../../../utils/days';
+import { splitDay } from '../../../utils/days';
 import { createId } from '../../../utils/ids';
 import { saveBirthday } from '../actions';
-import { REFERENCE_LEAP_YEAR } from '../constants';
+import { MonthField } from '../components/MonthField';
 import { useEntryCommands } from '../hooks/useEntryCommands';
 import { createBirthdayFormSchema } from '../schema';
 
 const FEBRUARY = 2;
-
-const MONTH_OPTIONS = createRange(12).map((index) => {
-  const monthStart = joinDay(REFERENCE_LEAP_YEAR, index + 1, 1);
-  return {
-    value: index + 1,
-    label: formatDay(monthStart, 'monthShort'),
-    accessibilityLabel: formatDay(monthStart, 'month'),
-  };
-});
 
 function DayField() {
   const { getFieldState, trigger } = useFormContext();
@@ -105,10 +93,9 @@ export function BirthdayFormScreen({ route: { params } }) {
         onSubmitEditing={() => form.setFocus('day')}
       />
       <DayField />
-      <ChoiceField
+      <MonthField
         name="month"
         label={t('reminders.birthday.month')}
-        options={MONTH_OPTIONS}
         errorMessages={{ required: t('reminders.birthday.monthRequired') }}
       />
       <NumberField
