@@ -32,7 +32,7 @@ test('a tap on an empty slot opens the form at its day and hour', async () => {
 
   await page.mouse.click(columnBox.x + columnBox.width / 2, hourBox.y + 30);
 
-  assert.equal(await page.getByRole('radio', { name: 'Saturday' }).isChecked(), true);
+  assert.equal(await page.getByRole('radio', { name: 'Sat' }).isChecked(), true);
   assert.equal(await page.getByRole('button', { name: /^Start, / }).textContent(), '18:00');
 });
 

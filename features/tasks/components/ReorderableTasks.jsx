@@ -1,4 +1,5 @@
 import { memo, useCallback, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -63,7 +64,7 @@ export const ReorderableTasks = memo(function ReorderableTasks({ list, taskIds, 
       // A bounce would pull the last row away from the composer, which ends the same card.
       bounces={false}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={false}
       {...listProps}
     />

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -15,6 +15,12 @@ export function TaskComposer({ inputRef, notice, onAdd, onBlur }) {
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   const isTooLong = text.length > MAX_TEXT_LENGTH;
+
+  // Android's back button hides the keyboard but keeps the focus, so focus() would not reopen it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, [inputRef]);
 
   function submitDraft() {
     if (text === '') {

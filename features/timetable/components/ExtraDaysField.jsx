@@ -21,12 +21,11 @@ export function ExtraDaysField({ options }) {
       <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
         {options
           .filter(({ value }) => value !== day)
-          .map(({ value, label, accessibilityLabel }) => (
+          .map(({ value, label }) => (
             <Chip
               key={value}
               role="checkbox"
               label={label}
-              aria-label={accessibilityLabel}
               aria-checked={extraDays.includes(value)}
               isSelected={extraDays.includes(value)}
               onPress={() => toggleDay(value)}

@@ -3,12 +3,15 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TEXT_VARIANTS } from '../../../constants/theme';
 import { useServices } from '../../../context/AppContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { useTint } from '../../../hooks/useTint';
+import { applyOpacity } from '../../../utils/colors';
 import { formatWeekday } from '../../../utils/dayFormat';
 import { formatTimeRange, getBlockTone } from '../blocks';
 import { convertMinutesToPoints } from '../gridMetrics';
 
 const BLOCK_GAP = 2;
+const BORDER_OPACITY = 0.3;
 const TEXT_INSET = 4;
 // Of Inter Semibold at the axis size, in points.
 const AVERAGE_CHARACTER_WIDTH = 6;
@@ -23,7 +26,7 @@ function BlockTitle({ title, tone, width, height }) {
   const isRotated = isWordTooWide && height > width;
 
   const lineCount = Math.floor(
-    (isRotated ? width : height - TEXT_INSET) / (lineHeight * fontScale),
+    (isRotated ? width + BLOCK_GAP : height - TEXT_INSET) / (lineHeight * fontScale),
   );
   const frameStyle = isRotated
     ? {
@@ -44,7 +47,7 @@ function BlockTitle({ title, tone, width, height }) {
         variant="axis"
         weight="semibold"
         tone={tone}
-        className="overflow-hidden"
+        className="shrink-0 overflow-hidden"
         style={{ maxHeight: lineCount * lineHeight * fontScale }}
       >
         {title}
@@ -58,6 +61,7 @@ export function GridBlock({ placement, dayWidth, onPress }) {
   const { block, start, end, columnIndex, columnCount } = placement;
   const tone = getBlockTone(block);
   const tintStyle = useTint(tone);
+  const borderColor = applyOpacity(useTheme().colors[tone], BORDER_OPACITY);
   const columnWidth = dayWidth / columnCount;
   const width = Math.max(columnWidth - BLOCK_GAP, 1);
   const height = convertMinutesToPoints(end - start) - BLOCK_GAP;
@@ -75,7 +79,10 @@ export function GridBlock({ placement, dayWidth, onPress }) {
       }}
       onPress={() => onPress(block)}
     >
-      <View className="absolute inset-0" style={tintStyle} />
+      <View
+        className="absolute inset-0 rounded-[8px] border"
+        style={{ ...tintStyle, borderColor }}
+      />
       <BlockTitle title={block.title} tone={tone} width={width} height={height} />
     </Pressable>
   );

@@ -22,7 +22,7 @@ export function SlotColumn({ weekdayIndex, onSelect }) {
       testID={`slots-${weekdayIndex}`}
       accessible={false}
       tabIndex={-1}
-      className="flex-1"
+      className={`flex-1 ${weekdayIndex > 0 ? 'border-l border-divider' : ''}`}
       onPressIn={handlePressIn}
       onPressOut={() => setPressedHour(null)}
       onPress={() =>

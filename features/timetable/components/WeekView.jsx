@@ -19,7 +19,7 @@ import {
 } from '../gridMetrics';
 import { useScrollToNow } from '../hooks/useScrollToNow';
 import { layOutBlocks } from '../layout';
-import { convertTimeToMinutes, HOURS_PER_DAY } from '../times';
+import { convertTimeToMinutes, HOURS_PER_DAY, MINUTES_PER_HOUR } from '../times';
 
 const CARD_BORDER_WIDTH = 1;
 const END_PADDING = 6;
@@ -27,9 +27,8 @@ const COLUMNS_STYLE = { marginLeft: HOUR_LABEL_WIDTH, marginRight: END_PADDING }
 
 /** Starts at the hour before the current one. */
 function getScrollOffset(time) {
-  return (
-    (Math.floor(convertMinutesToPoints(convertTimeToMinutes(time)) / HOUR_HEIGHT) - 1) * HOUR_HEIGHT
-  );
+  const hour = Math.floor(convertTimeToMinutes(time) / MINUTES_PER_HOUR);
+  return (hour - 1) * HOUR_HEIGHT;
 }
 
 const HourLines = memo(function HourLines() {

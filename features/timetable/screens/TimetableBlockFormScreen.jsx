@@ -31,7 +31,6 @@ import {
 const DAY_OPTIONS = createRange(7).map((value) => ({
   value,
   label: formatWeekday(value, 'weekdayShort'),
-  accessibilityLabel: formatWeekday(value, 'weekday'),
 }));
 
 function createBlankBlock(slot, { today, time }) {
@@ -111,7 +110,7 @@ export function TimetableBlockFormScreen({ route: { params } }) {
         errorMessages={{ required: t('timetable.form.titleRequired') }}
         autoFocus
       />
-      <ChoiceField name="day" label={t('timetable.form.day')} options={DAY_OPTIONS} />
+      <ChoiceField name="day" label={t('timetable.form.day')} options={DAY_OPTIONS} isSegmented />
       <DateField name="start" mode="time" label={t('timetable.form.start')} />
       <DateField
         name="end"
