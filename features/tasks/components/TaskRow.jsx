@@ -14,6 +14,7 @@ import { useHaptics } from '../../../hooks/useHaptics';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
 import { findById } from '../../../utils/collections';
+import { applyOpacity } from '../../../utils/colors';
 import { isTaskDone } from '../completion';
 import { useSetTaskDone } from '../hooks/useSetTaskDone';
 
@@ -21,7 +22,16 @@ import { useSetTaskDone } from '../hooks/useSetTaskDone';
 const HANDLE_DRAG_DELAY_MS = 180;
 const TEXT_DRAG_DELAY_MS = 400;
 const MOVE_OFFSETS = { up: -1, down: 1 };
-const LIFTED_STYLE = { borderRadius: RADII.card, overflow: 'hidden', boxShadow: SHADOWS.floating };
+
+/** The ring sets the row apart in the dark theme, where a shadow hardly shows. */
+function getDraggedStyle(colors) {
+  return {
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${applyOpacity(colors.primary, 0.4)}, ${SHADOWS.floating}`,
+  };
+}
 
 /** Adds Move up and Move down to the screen reader actions in SwipeRow's `pressableProps`. */
 function addMoveActions(pressableProps, { isFirst, isLast, onMove }) {
@@ -50,7 +60,7 @@ export const TaskRow = memo(function TaskRow({ taskId, lastResetDay, isFirst, is
   const isDragged = useIsActive();
   const isDone = isTaskDone(task, lastResetDay);
 
-  function liftRow() {
+  function handleLongPress() {
     playHaptic('impact');
     startDrag();
   }
@@ -76,7 +86,7 @@ export const TaskRow = memo(function TaskRow({ taskId, lastResetDay, isFirst, is
           aria-label={t('tasks.row.edit', { text: task.text })}
           className="flex-1 justify-center py-3 active:opacity-60"
           delayLongPress={TEXT_DRAG_DELAY_MS}
-          onLongPress={liftRow}
+          onLongPress={handleLongPress}
           onPress={() => commands.editTask(task)}
           {...pressableProps}
         >
@@ -87,7 +97,7 @@ export const TaskRow = memo(function TaskRow({ taskId, lastResetDay, isFirst, is
           aria-label={t('tasks.row.options', { text: task.text })}
           className="w-12 items-center justify-center active:opacity-60"
           delayLongPress={HANDLE_DRAG_DELAY_MS}
-          onLongPress={liftRow}
+          onLongPress={handleLongPress}
           onPress={() => commands.openTaskMenu(task)}
           {...pressableProps}
         >
@@ -98,10 +108,7 @@ export const TaskRow = memo(function TaskRow({ taskId, lastResetDay, isFirst, is
   }
 
   return (
-    <View
-      collapsable={false}
-      style={isDragged ? { ...LIFTED_STYLE, backgroundColor: colors.surface } : undefined}
-    >
+    <View collapsable={false} style={isDragged ? getDraggedStyle(colors) : undefined}>
       <CardSlice isFirst={isFirst}>
         <SwipeRow recordId={task.id} onDelete={() => commands.removeTask(task)}>
           {renderControls}
