@@ -32,34 +32,47 @@ export async function setAppState(appState, { now } = {}) {
   await advanceTime();
 }
 
-async function launchApp(services, path) {
+function setLaunchPath(path) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`evenkeel://${path.slice(1)}`);
-  render(<App services={services} />);
+}
+
+/** Waits for the records and then for the first screen. */
+export async function waitForLaunch() {
   await advanceTime();
   await advanceTime();
 }
 
 /**
- * Launches the whole app on fake services and fake timers.
+ * Starts fake timers and returns the fake services for one launch.
  *
  * @param options.records collections to store first; omit it for a first launch
  * @param options.now a local date and time, or an instant with `Z`
  * @param options.services replacements for single fake services
  */
-export async function renderApp({ path = '/', records, now = DEFAULT_NOW, ...options } = {}) {
+export async function prepareLaunch({ path = '/', records, now = DEFAULT_NOW, ...options }) {
   jest.useFakeTimers({ now: new Date(now) });
   stubAppState();
+  setLaunchPath(path);
   const services = { ...createFakeServices(options), ...options.services };
   if (records) await createPersistence(services.storage).saveCollections(buildRecords(records));
-  await launchApp(services, path);
+  return services;
+}
+
+/** Launches the whole app. `options` are those of prepareLaunch. */
+export async function renderApp(options = {}) {
+  const services = await prepareLaunch(options);
+  render(<App services={services} />);
+  await waitForLaunch();
 
   return {
     services,
     readStoredRecords: () => createPersistence(services.storage).loadCollections(),
-    async restartApp({ path: restartPath = path, now: restartNow } = {}) {
+    async restartApp({ path = options.path ?? '/', now } = {}) {
       screen.unmount();
-      if (restartNow) jest.setSystemTime(new Date(restartNow));
-      await launchApp(services, restartPath);
+      if (now) jest.setSystemTime(new Date(now));
+      setLaunchPath(path);
+      render(<App services={services} />);
+      await waitForLaunch();
     },
   };
 }

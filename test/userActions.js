@@ -37,7 +37,7 @@ export async function swipeRowLeft(recordId) {
 
 /** A list renders only its first rows until it has a layout, which Jest never computes. */
 export async function revealListRows() {
-  for (const list of screen.UNSAFE_getAllByType(FlatList)) {
+  for (const list of screen.UNSAFE_queryAllByType(FlatList)) {
     const { onLayout, onContentSizeChange } = list.findByType(ScrollView).props;
     await act(async () => {
       onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
