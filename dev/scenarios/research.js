@@ -139,10 +139,10 @@ function createLarge({ today, random, scale }) {
 }
 
 function createLongText({ today }) {
-  const longSymbol = 'WWWWWWWWWWWWWWWWW.WW';
+  const longSymbol = 'WWWWWWWWWWWWWWWWWWWW';
   const notes = [
     ['MSFT', 0, LONG_TEXT, `${LONG_TEXT}\n\n${LONG_TEXT}`],
-    [longSymbol, 400, '', LONG_TEXT.slice(57)],
+    [longSymbol, 400, '', LONG_TEXT.slice(56)],
     [null, 2, 'No company yet', ''],
   ].map((fields, index) => createNote(today, fields, index));
   const watchItems = [longSymbol, 'FIS', 'GOOGL'].map((symbol, index) =>

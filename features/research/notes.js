@@ -7,8 +7,9 @@ import { convertDateToDay } from '../../utils/days';
 import { createSearch, parseSearchTerms } from '../../utils/search';
 import { normalizeForSearch, splitIntoChunks } from '../../utils/text';
 
-const EXCERPT_LENGTH = 70;
+const EXCERPT_LENGTH = 58;
 const WORD_COUNT_BEFORE_MATCH = 2;
+const LAST_WORD_PATTERN = /[,.;:]? \S*$/;
 
 export const searchNotes = createSearch(({ title, symbol, body }) => ({
   names: [title, symbol, findCompany(symbol)?.name],
@@ -42,7 +43,8 @@ export function createExcerpt(body, query = '') {
   const startIndex = Math.max(0, findMatchingWordIndex(text, query) - WORD_COUNT_BEFORE_MATCH);
   const words = text.split(/\s+/, startIndex + EXCERPT_LENGTH).slice(startIndex);
   const [excerpt = '', overflow] = splitIntoChunks(words.join(' '), EXCERPT_LENGTH);
-  return `${startIndex > 0 ? '…' : ''}${excerpt.trimEnd()}${overflow ? '…' : ''}`;
+  const prefix = startIndex > 0 ? '…' : '';
+  return prefix + (overflow ? excerpt.replace(LAST_WORD_PATTERN, '') + '…' : excerpt);
 }
 
 /**

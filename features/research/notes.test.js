@@ -17,7 +17,8 @@ test.each(['switching', 'msft', 'microsoft', 'licences'])('searchNotes finds "%s
 test.each([
   ['joins lines', 'One\n\nTwo ', '', 'One Two'],
   ['is empty for an empty body', '', '', ''],
-  ['marks a cut', 'a'.repeat(71), '', `${'a'.repeat(70)}…`],
+  ['truncates one long word', 'a'.repeat(59), '', `${'a'.repeat(58)}…`],
+  ['truncates between words', `One, ${'a'.repeat(58)}`, '', 'One…'],
   ['starts just before a match', 'We met at the old Café today', 'cafe', '…the old Café today'],
   ['starts at the top without a match', 'We met at the old café', 'rent', 'We met at the old café'],
 ])('createExcerpt %s', (_, body, query, expected) => {

@@ -50,7 +50,7 @@ export const RESULT_DESCRIBERS = {
     icon: Landmark,
     tone: asset.isLiability ? 'rose' : 'blue',
     title: asset.name,
-    subtitle: asset.isLiability ? t('search.liability') : t(`assets.categories.${asset.category}`),
+    subtitle: t(`assets.groups.${asset.isLiability ? 'liabilities' : asset.category}`),
     amount: asset.isLiability ? -asset.value : asset.value,
     routeName: 'AssetForm',
     params: { assetId: asset.id },
@@ -132,8 +132,10 @@ export const RESULT_DESCRIBERS = {
     icon: BookOpen,
     tone: 'slate',
     title: article.title,
-    subtitle: t(`search.articleSections.${article.section}`),
-    routeName: 'Article',
-    params: { articleId: article.id },
+    subtitle: joinParts(t(`search.articleSections.${article.section}`), article.author),
+    // A book has no page of its own.
+    ...(article.section === 'books'
+      ? { routeName: 'Learn', params: { view: 'books' } }
+      : { routeName: 'Article', params: { articleId: article.id } }),
   }),
 };

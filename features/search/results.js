@@ -11,7 +11,10 @@ const searchByText = createFieldSearch('text');
 const searchHoldings = createSearch(({ symbol }) => ({
   names: [symbol, findCompany(symbol)?.name],
 }));
-const searchArticles = createSearch(({ title, body }) => ({ names: [title], details: [body] }));
+const searchArticles = createSearch(({ title, author, body }) => ({
+  names: [title, author],
+  details: [body],
+}));
 
 function listSearchableCompanies({ watchItems }) {
   return [...watchItems.filter(({ symbol }) => !findCompany(symbol)), ...listCompanies()];

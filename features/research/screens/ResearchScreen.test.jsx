@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeQuoteService } from '../../../dev/fakes/quoteService';
 import { buildPriceCache } from '../../../test/builders/quotes';
@@ -97,7 +97,8 @@ describe('watchlist form', () => {
 
   async function submitSymbol(text) {
     await fillField('Symbol', text);
-    await pressButton('Add to watchlist');
+    // pressButton waits for the handler, whose lookup needs the timers to advance.
+    fireEvent.press(screen.getByRole('button', { name: 'Add to watchlist' }));
     await advanceTime(1000);
   }
 

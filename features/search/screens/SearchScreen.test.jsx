@@ -61,6 +61,14 @@ test.each([
   expect(screen.getAllByRole('heading', { name: expected })[0]).toBeOnTheScreen();
 });
 
+test('opens the book list for a book found by its author', async () => {
+  await searchFor('philip fisher');
+
+  await pressElement(screen.getAllByTestId('result-articles')[0]);
+
+  expect(screen.getByRole('tab', { name: 'Books', selected: true })).toBeOnTheScreen();
+});
+
 test('shows three results of a kind', async () => {
   await searchFor('quixote', { bills: FIVE_BILLS });
 

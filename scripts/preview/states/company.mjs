@@ -8,7 +8,7 @@ export default [
     scenarios: ['sample', 'long-text'],
     prepare: (page) => clickButton(page, /^\d notes?$/),
   },
-  { name: 'company-uncovered', path: '/company/CVX' },
-  { name: 'company-unknown', path: '/company/WWWWWWWWWWWWWWWWW.WW', scenario: 'long-text' },
+  { name: 'company-uncovered', path: '/company/OXY' },
+  { name: 'company-unknown', path: '/company/WWWWWWWWWWWWWWWWWWWW', scenario: 'long-text' },
   { name: 'company-invalid', path: '/company/not%20a%20symbol' },
 ];
