@@ -5,7 +5,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { advanceTime } from './renderApp';
 
 export async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+  // The handler's promise is not awaited, because it can depend on a fake timer.
+  await act(async () => {
+    fireEvent.press(element);
+  });
   await advanceTime();
 }
 
