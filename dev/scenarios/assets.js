@@ -10,7 +10,7 @@ const SAMPLE_ASSETS = [
   ['Savings account', 'cash', 12_400, 3],
   ['Current account', 'cash', 3220, 0],
   ['Hatchback', 'vehicle', 12_000, 45],
-  ['Index fund', 'investment', 24_830, 6],
+  ['Brokerage account', 'investment', 24_830, 6],
   ['Workplace pension', 'pension', 41_200, 11],
   ['Car loan', 'vehicle', 6400, 11, true],
   ['Credit card', 'other', 800, 1, true],

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { SectionedList } from '../../../components/SectionedList';
-import { useAssetCommands } from '../hooks/useAssetCommands';
 import { AssetRow } from './AssetRow';
 import { PortfolioRow } from './PortfolioRow';
+import { SectionedList } from '../../../components/SectionedList';
+import { useAssetCommands } from '../hooks/useAssetCommands';
 
 /** Lists the `groups` of `calculateNetWorth`. Other props go to SectionedList. */
 export function AssetList({ groups, ...listProps }) {

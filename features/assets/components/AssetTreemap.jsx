@@ -48,13 +48,10 @@ function ShareText({ group, variant }) {
 
 function BlockLabel({ group, label: { name, amount, hasIconRow, hasInlineShare } }) {
   return (
-    <View className={`flex-1 self-stretch ${hasIconRow ? 'justify-between' : 'justify-center'}`}>
-      {hasIconRow && (
-        <View className="flex-row items-center justify-between">
-          <Icon icon={GROUP_STYLES[group.key].icon} tone="white" />
-          <ShareText group={group} variant={name.variant} />
-        </View>
-      )}
+    // Reversed, so that a screen reader reads the name before the percentage above it.
+    <View
+      className={`flex-1 flex-col-reverse self-stretch ${hasIconRow ? 'justify-between' : 'justify-center'}`}
+    >
       <View className="flex-row items-center justify-between">
         <View className="shrink">
           <Text variant={name.variant} tone="white">
@@ -66,6 +63,12 @@ function BlockLabel({ group, label: { name, amount, hasIconRow, hasInlineShare }
         </View>
         {hasInlineShare && <ShareText group={group} variant={name.variant} />}
       </View>
+      {hasIconRow && (
+        <View className="flex-row items-center justify-between">
+          <Icon icon={GROUP_STYLES[group.key].icon} tone="white" />
+          <ShareText group={group} variant={name.variant} />
+        </View>
+      )}
     </View>
   );
 }
@@ -75,7 +78,7 @@ function BlockButton({ block: { group, label, x, y, width, height }, onPress }) 
     <Pressable
       role="button"
       testID={`map-block-${group.key}`}
-      aria-label={[group.name, group.exactAmount, group.share].filter(Boolean).join(', ')}
+      aria-label={label ? undefined : [group.name, group.share].filter(Boolean).join(', ')}
       className="absolute items-center justify-center rounded-button active:bg-heroDivider"
       style={{ left: x, top: y, width, height, padding: label ? BLOCK_PADDING : 0 }}
       onPress={() => onPress(group.key)}

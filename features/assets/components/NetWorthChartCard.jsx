@@ -9,6 +9,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { TextLink } from '../../../components/TextLink';
 import { useFormatter } from '../../../context/FormatterContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
@@ -35,6 +36,23 @@ function ChangeTag({ history, snapshots, range }) {
   return <Tag label={label} tone={getChangeTone(change)} />;
 }
 
+/** `tag` is beside the caption, where a longer one does not move the range control below. */
+function Headline({ total, tag }) {
+  const { isLargeText } = useTheme();
+  return (
+    <View>
+      <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption" tone="secondary">
+          {t('assets.netWorth')}
+        </Text>
+        {!isLargeText && tag}
+      </View>
+      <Amount testID="assets-net-worth" value={total} format={VALUE_FORMAT} variant="figure" />
+      {isLargeText && <View className="items-start pt-2">{tag}</View>}
+    </View>
+  );
+}
+
 export function NetWorthChartCard({ netWorth }) {
   const [range, setRange] = useState('1Y');
   const history = useNetWorthHistory(netWorth);
@@ -45,27 +63,15 @@ export function NetWorthChartCard({ netWorth }) {
     [history, range, today],
   );
 
+  const tag = netWorth.isPartial ? (
+    <Tag label={t('assets.partial.label')} tone="warning" />
+  ) : (
+    <ChangeTag history={history} snapshots={snapshots} range={range} />
+  );
+
   return (
     <Card className="gap-3 pt-3">
-      <View>
-        {/* The tag is beside the caption, where a longer change does not move the range control. */}
-        <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="caption" tone="secondary">
-            {t('assets.netWorth')}
-          </Text>
-          {netWorth.isPartial ? (
-            <Tag label={t('assets.partial.label')} tone="warning" />
-          ) : (
-            <ChangeTag history={history} snapshots={snapshots} range={range} />
-          )}
-        </View>
-        <Amount
-          testID="assets-net-worth"
-          value={netWorth.total}
-          format={VALUE_FORMAT}
-          variant="figure"
-        />
-      </View>
+      <Headline total={netWorth.total} tag={tag} />
       <HistoryChart
         name={t('assets.netWorth')}
         snapshots={snapshots}

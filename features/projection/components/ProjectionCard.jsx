@@ -77,8 +77,8 @@ export function ProjectionCard({ netWorth, assumptions, extraSaving }) {
         <SavingSummary monthlySaving={assumptions.monthlySaving} extraSaving={extraSaving} />
       </View>
       <ProjectionChart values={values} />
-      <View className="-mb-3 flex-row items-center gap-3">
-        <Text variant="caption" tone="secondary" className="flex-1 py-3">
+      <View className="-mb-3 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" tone="secondary" className="max-w-full py-2">
           {t('projection.illustration', { percent: formatNumber(assumptions.growthPct) })}
         </Text>
         <TextLink label={t('projection.adjust')} onPress={() => openScreen('ProjectionForm')} />

@@ -1,6 +1,10 @@
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { AffordabilityCards } from './AffordabilityCards';
+import { CancellableBillRow } from './CancellableBillRow';
+import { MissingDataPrompts } from './MissingDataPrompts';
+import { ProjectionCard } from './ProjectionCard';
 import { MissingRateNotice } from '../../../components/MissingRateNotice';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -8,10 +12,6 @@ import { useFormatter } from '../../../context/FormatterContext';
 import { t } from '../../../i18n';
 import { PartialNetWorthNotice } from '../../assets/components/PartialNetWorthNotice';
 import { useCancelledBills } from '../hooks/useCancelledBills';
-import { AffordabilityCards } from './AffordabilityCards';
-import { CancellableBillRow } from './CancellableBillRow';
-import { MissingDataPrompts } from './MissingDataPrompts';
-import { ProjectionCard } from './ProjectionCard';
 
 function WhatIfHeader({ extraSaving }) {
   const amount = useFormatter().formatAmount(extraSaving, { hasPlusSign: true });
