@@ -5,6 +5,7 @@ import { QuoteError } from '../utils/quoteError';
 
 const TIMEOUT_MS = 10_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+const HOST_PATTERN = /^https?:\/\/([^/?#]+)/;
 
 async function requestQuote(baseUrl, symbol, apiKey) {
   try {
@@ -20,14 +21,16 @@ async function requestQuote(baseUrl, symbol, apiKey) {
   }
 }
 
-/** A QuoteService over HTTP; docs/prices.md gives the wire format. `baseUrl` may be undefined. */
+/**
+ * A QuoteService over HTTP; docs/prices.md gives the wire format. It is not
+ * configured unless `baseUrl` is an HTTP or HTTPS URL.
+ */
 export function createQuoteService(baseUrl) {
-  const isConfigured = Boolean(baseUrl);
+  const host = baseUrl?.match(HOST_PATTERN)?.[1] ?? null;
+  const isConfigured = host !== null;
   return {
     isConfigured,
-    get sourceName() {
-      return isConfigured ? new URL(baseUrl).host : null;
-    },
+    sourceName: host,
     async getQuote(symbol, { apiKey } = {}) {
       if (!isConfigured) throw new QuoteError('not_configured');
       return parseQuoteReply(symbol, await requestQuote(baseUrl, symbol, apiKey));

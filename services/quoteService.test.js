@@ -51,6 +51,10 @@ test('sourceName is the host of the base URL', () => {
   expect(service.sourceName).toMatch(/^127\.0\.0\.1:\d+$/);
 });
 
+test.each(['', '127.0.0.1/api/v1'])('the base URL "%s" counts as not configured', (baseUrl) => {
+  expect(createQuoteService(baseUrl).isConfigured).toBe(false);
+});
+
 test.each(FAILED_REPLIES)('the error after %s does not contain the key', async (_name, reply) => {
   server.setReply(reply);
 

@@ -35,7 +35,12 @@ const QUOTE_CASES = [
 const FAILURE_CASES = [
   ['all zeros', 'not_found', 'not-found', { body: ZERO_QUOTE }],
   ['zeros without change fields', 'not_found', 'not-found', { body: { c: 0, pc: 0, t: 0 } }],
-  ['a missing key', 'unauthorized', 'unauthorized', createErrorReply(401, 'Please use an API key.')],
+  [
+    'a missing key',
+    'unauthorized',
+    'unauthorized',
+    createErrorReply(401, 'Please use an API key.'),
+  ],
   ['an invalid key', 'unauthorized', 'unauthorized', createErrorReply(401, 'Invalid API key.')],
   [
     'a symbol outside the plan',
@@ -55,7 +60,12 @@ const FAILURE_CASES = [
   ['status 404', 'unavailable', 'unavailable', { status: 404 }],
   ['status 500', 'unavailable', 'unavailable', { status: 500 }],
   ['an HTML body', 'unavailable', 'unavailable', { body: '<html>Maintenance</html>' }],
-  ['a redirect to HTML', 'unavailable', 'unavailable', { status: 302, headers: { location: '/login' } }],
+  [
+    'a redirect to HTML',
+    'unavailable',
+    'unavailable',
+    { status: 302, headers: { location: '/login' } },
+  ],
   ['a null body', 'unavailable', 'unavailable', { body: 'null' }],
   ['a price that is text', 'unavailable', 'unavailable', { body: { c: '189.5' } }],
   ['a negative price', 'unavailable', 'unavailable', { body: { c: -1 } }],

@@ -75,3 +75,12 @@ export function recordPortfolioSnapshot(records, today) {
   if (existingSnapshot?.value === value && existingSnapshot.cost === cost) return {};
   return { portfolioSnapshots: upsertSnapshot(snapshots, { date: today, value, cost }) };
 }
+
+export function deletePortfolioSnapshot({ portfolioSnapshots }, day) {
+  return { portfolioSnapshots: portfolioSnapshots.filter(({ date }) => date !== day) };
+}
+
+/** Undoes deletePortfolioSnapshot. */
+export function restorePortfolioSnapshot({ portfolioSnapshots }, snapshot) {
+  return { portfolioSnapshots: upsertSnapshot(portfolioSnapshots, snapshot) };
+}

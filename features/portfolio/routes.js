@@ -6,6 +6,12 @@ export const portfolioRoutes = [
     getComponent: () => require('./screens/PortfolioScreen').PortfolioScreen,
   },
   {
+    name: 'PortfolioHistory',
+    type: 'detail',
+    path: 'investments/portfolio/history',
+    getComponent: () => require('./screens/PortfolioHistoryScreen').PortfolioHistoryScreen,
+  },
+  {
     name: 'HoldingForm',
     type: 'form',
     getComponent: () => require('./screens/HoldingFormScreen').HoldingFormScreen,

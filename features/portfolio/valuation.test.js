@@ -100,8 +100,15 @@ describe('calculateDailyChange', () => {
   });
 
   test('leaves out a quote from an earlier day, and counts the rest', () => {
-    const oldPrices = buildPriceCache({ BBB: 200 }, { change: 2, quotedAt: '2027-01-07T21:00:00Z' });
-    const records = buildRecords({ holdings, settings, priceCache: { ...priceCache, ...oldPrices } });
+    const oldPrices = buildPriceCache(
+      { BBB: 200 },
+      { change: 2, quotedAt: '2027-01-07T21:00:00Z' },
+    );
+    const records = buildRecords({
+      holdings,
+      settings,
+      priceCache: { ...priceCache, ...oldPrices },
+    });
 
     const { amount, quotedCount, holdingCount } = calculateDailyChange(records, '2027-01-08');
 

@@ -1,8 +1,8 @@
 import { createQuoteClient } from './quoteClient';
+import { listSp500 } from '../../content/markets';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createFakeQuoteService } from '../../dev/fakes/quoteService';
 import { createFakeSecureStorage } from '../../dev/fakes/secureStorage';
-import { listSp500 } from '../../content/markets';
 import { clock } from '../../services/clock';
 import { createAppStore } from '../../store/createAppStore';
 import { buildHolding } from '../../test/builders/portfolio';

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { MissingRateNotice } from '../../../components/MissingRateNotice';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
-import { useServices } from '../../../context/AppContext';
 import { useCurrencySettings, useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
 import { PriceStatusBanner } from '../../quotes/components/PriceStatusBanner';
@@ -18,6 +16,7 @@ import { calculatePortfolio } from '../valuation';
 import { AllocationRow } from './AllocationRow';
 import { HoldingRow } from './HoldingRow';
 import { HoldingsHeader } from './HoldingsHeader';
+import { PortfolioFooter } from './PortfolioFooter';
 import { SummaryCard } from './SummaryCard';
 
 const getItemKey = ({ holding }) => holding.id;
@@ -38,16 +37,6 @@ function renderSectionHeader({ key }) {
       title={t('portfolio.allocation.title')}
       detail={t('portfolio.allocation.detail')}
     />
-  );
-}
-
-function PriceSource() {
-  const { sourceName } = useServices().quoteService;
-  if (!sourceName) return null;
-  return (
-    <Text variant="caption" tone="secondary" className="pt-4 text-center">
-      {t('portfolio.holdings.source', { source: sourceName })}
-    </Text>
   );
 }
 
@@ -95,7 +84,7 @@ export function HoldingList() {
           <SummaryCard portfolio={portfolio} symbols={symbols} />
         </View>
       }
-      footer={holdings.every(hasManualPrice) ? null : <PriceSource />}
+      footer={<PortfolioFooter hasLivePrices={!holdings.every(hasManualPrice)} />}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { SharesField } from './SharesField';
 import { AmountField } from '../../../components/forms/AmountField';
 import { useTheme } from '../../../context/ThemeContext';
 import { t } from '../../../i18n';
-import { SharesField } from './SharesField';
 
 /** The holding form's share count and average cost, side by side where they fit. */
 export function PositionFields({ currency, shouldFocus }) {

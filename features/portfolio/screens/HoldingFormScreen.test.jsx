@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeQuoteService } from '../../../dev/fakes/quoteService';
 import { buildHolding } from '../../../test/builders/portfolio';
@@ -43,7 +43,9 @@ describe('a new holding', () => {
     await fillNewHolding(' brk-b ');
     await pressButton('Add holding');
 
-    expect(await readHoldings()).toEqual([buildHolding({ id: expect.any(String), symbol: 'BRK.B' })]);
+    expect(await readHoldings()).toEqual([
+      buildHolding({ id: expect.any(String), symbol: 'BRK.B' }),
+    ]);
   });
 
   test('takes its symbol from a suggestion', async () => {
@@ -95,7 +97,8 @@ describe('a new holding', () => {
   test('is not saved when the form is discarded during the request', async () => {
     const { readHoldings } = await renderPortfolio({ latencyMs: 3000 });
     await fillNewHolding('AAPL');
-    await pressButton('Add holding');
+    fireEvent.press(screen.getByRole('button', { name: 'Add holding' }));
+    await advanceTime();
 
     await pressButton('Close');
     await pressButton('Discard');
@@ -155,15 +158,18 @@ describe('without a quote', () => {
     ['rate-limited', /^Too many price requests\./],
     ['unauthorized', /^The price service needs a valid key\./],
     ['plan-restricted', /^Your price plan doesn't cover this symbol\./],
-  ])('the failure %s has its own message, and the form keeps its text', async (failure, message) => {
-    await renderPortfolio({ failure });
+  ])(
+    'the failure %s has its own message, and the form keeps its text',
+    async (failure, message) => {
+      await renderPortfolio({ failure });
 
-    await fillNewHolding('AAPL');
-    await pressButton('Add holding');
+      await fillNewHolding('AAPL');
+      await pressButton('Add holding');
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('150')).toBeOnTheScreen();
-  });
+      expect(screen.getByText(message)).toBeOnTheScreen();
+      expect(screen.getByDisplayValue('150')).toBeOnTheScreen();
+    },
+  );
 
   test('a manual price saves the holding after a failure', async () => {
     await renderPortfolio({ failure: 'offline' });

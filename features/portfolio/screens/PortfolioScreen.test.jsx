@@ -161,6 +161,31 @@ describe('price states', () => {
   });
 });
 
+describe('history', () => {
+  const portfolioSnapshots = [{ date: '2027-01-08', value: 189_500, cost: 150_000 }];
+
+  async function deleteWrongDay() {
+    const app = await renderPortfolio({ portfolioSnapshots });
+    await pressButton('See daily history');
+    await pressButton('Delete 8 January 2027');
+    return async () => (await app.readStoredRecords()).portfolioSnapshots.map(({ date }) => date);
+  }
+
+  test('a wrong day can be deleted', async () => {
+    const readSnapshotDays = await deleteWrongDay();
+
+    expect(await readSnapshotDays()).toEqual(['2027-01-11']);
+  });
+
+  test('Undo restores a deleted day', async () => {
+    const readSnapshotDays = await deleteWrongDay();
+
+    await pressButton('Undo');
+
+    expect(await readSnapshotDays()).toEqual(['2027-01-08', '2027-01-11']);
+  });
+});
+
 describe('changing a holding', () => {
   test('Buy updates the average cost', async () => {
     await renderPortfolio();

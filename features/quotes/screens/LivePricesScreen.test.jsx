@@ -84,3 +84,16 @@ test('the connection test does not answer from the cache', async () => {
 
   expect(screen.getByText(/needs a valid key/)).toBeOnTheScreen();
 });
+
+test('the key is in no export', async () => {
+  const { services, restartApp } = await renderApp({ path, records: {} });
+  await saveKey('test-key-123');
+  await pressButton('Test connection');
+
+  await restartApp({ path: '/more/export' });
+  await pressButton(/^Copy as text/);
+
+  const exportText = await services.clipboard.readText();
+  expect(JSON.parse(exportText).app).toBe('evenkeel');
+  expect(exportText).not.toContain('test-key-123');
+});

@@ -33,6 +33,11 @@ export default [
       await page.getByTestId('portfolio-total').waitFor();
     },
   },
+  {
+    name: 'portfolio-history',
+    path: `${path}/history`,
+    scenarios: ['sample', 'empty', 'long-text'],
+  },
   { name: 'portfolio-menu', path, prepare: (page) => page.getByTestId('holding-h0').click() },
   {
     name: 'portfolio-form-suggestions',
