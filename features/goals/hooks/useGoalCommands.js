@@ -32,7 +32,7 @@ export function useGoalCommands() {
       const goal = previousGoal && findById(records.getState().goals, previousGoal.id);
       if (goal && isGoalReached(goal) && !isGoalReached(previousGoal)) {
         playHaptic('success');
-        showToast(t('goals.toasts.reached', { name: goal.name }), toastOptions);
+        showToast(t('goals.toasts.reached'), toastOptions);
       } else {
         showToast(message, toastOptions);
       }

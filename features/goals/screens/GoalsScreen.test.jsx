@@ -127,7 +127,7 @@ describe('celebration', () => {
 
     await contribute('500');
 
-    expect(screen.getByText('Goal reached: Holiday. Well done!')).toBeOnTheScreen();
+    expect(screen.getByText('Goal reached. Well done!')).toBeOnTheScreen();
     expect(screen.getByTestId('confetti', HIDDEN)).toBeOnTheScreen();
     expect(services.haptics.playFeedback.mock.calls).toEqual([['success']]);
   });

@@ -27,9 +27,13 @@ function DayTab({ dayIndex, exercises, isSelected, onSelect }) {
       <Text variant="axis" weight="semibold" tone={isSelected ? 'onPrimary' : 'text'}>
         {formatWeekday(dayIndex, 'weekdayShort')}
       </Text>
-      {totalCount > 0 && (
+      {totalCount > 0 ? (
         <View
           className={`h-2 w-2 rounded-full border-[1.5px] ${getMarkerClasses(doneCount === totalCount, isSelected)}`}
+        />
+      ) : (
+        <View
+          className={`mt-[3px] h-0.5 w-2 rounded-full ${isSelected ? 'bg-onPrimary' : 'bg-outline'}`}
         />
       )}
     </Pressable>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,12 +8,14 @@ import { NumberField } from '../../../components/forms/NumberField';
 import { TextField } from '../../../components/forms/TextField';
 import { useRecordForm } from '../../../components/forms/useRecordForm';
 import { useAppStore } from '../../../context/AppContext';
+import { useFormatter } from '../../../context/FormatterContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { createRange } from '../../../utils/collections';
 import { formatWeekday } from '../../../utils/dayFormat';
+import { formatNumberInput } from '../../../utils/numberParser';
 import { saveExerciseForm } from '../actions';
 import { DAYS_PER_WEEK, WEIGHT_UNITS } from '../constants';
 import { useRemoveExercise } from '../hooks/useRemoveExercise';
@@ -55,6 +57,17 @@ function FieldPair({ children: [firstField, secondField] }) {
   );
 }
 
+/** Converts the saved weight to the selected `weightUnit`, unless the user has typed another. */
+function useWeightConversion(form, exercise, planUnit, weightUnit) {
+  const { locale } = useFormatter();
+  useEffect(() => {
+    if (!exercise || form.getFieldState('weight').isDirty) return;
+    const savedWeight = { weight: exercise.weight, weightUnit: exercise.weightUnit ?? planUnit };
+    const weight = convertWeightToPlanUnit(savedWeight, weightUnit);
+    form.resetField('weight', { defaultValue: formatNumberInput(weight, 'amount', locale) });
+  }, [exercise, form, locale, planUnit, weightUnit]);
+}
+
 /** Params: optional `weekIndex` and `dayIndex`, with `exerciseIndex` to edit an exercise. */
 export function ExerciseFormScreen({ route: { params } }) {
   const { records, dispatch } = useAppStore();
@@ -73,6 +86,7 @@ export function ExerciseFormScreen({ route: { params } }) {
     initialValues: getInitialValues(exercise, planDay, settings.weightUnit),
   });
   const weightUnit = useWatch({ control: form.control, name: 'weightUnit' });
+  useWeightConversion(form, exercise, settings.weightUnit, weightUnit);
 
   function handleSave(values) {
     dispatch(saveExerciseForm, values, exercise ? location : null);
@@ -134,7 +148,12 @@ export function ExerciseFormScreen({ route: { params } }) {
         options={WEEK_OPTIONS}
         isSegmented
       />
-      <ChoiceField name="dayIndex" label={t('gym.plan.dayLabel')} options={DAY_OPTIONS} />
+      <ChoiceField
+        name="dayIndex"
+        label={t('gym.plan.dayLabel')}
+        options={DAY_OPTIONS}
+        isSegmented
+      />
     </FormScreen>
   );
 }

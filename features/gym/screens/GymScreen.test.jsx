@@ -71,6 +71,27 @@ describe('exercise', () => {
     expect((await readPlan()).weeks[0].days[0]).toEqual([{ ...DONE_SQUAT, weight: 82.5 }, DIPS]);
   });
 
+  test('keeps its weight when the form switches to pounds', async () => {
+    await renderPlan([{ exercises: [buildExercise({ weightUnit: null })] }]);
+
+    await pressButton(/^Edit Back squat/);
+    await pressRadio('lb');
+    await pressButton('Save exercise');
+
+    expect(screen.getByText('4 × 6 × 176.4 lb')).toBeOnTheScreen();
+  });
+
+  test('keeps a typed weight when the form switches to pounds', async () => {
+    await renderPlan([{ exercises: [SQUAT] }]);
+
+    await pressButton(/^Edit Back squat/);
+    await fillField('Weight', '185');
+    await pressRadio('lb');
+    await pressButton('Save exercise');
+
+    expect(screen.getByText('4 × 6 × 185 lb')).toBeOnTheScreen();
+  });
+
   test('is rejected with zero sets', async () => {
     await renderPlan([{ exercises: [SQUAT] }]);
 

@@ -38,9 +38,9 @@ export default [
     path,
     async prepare(page) {
       await clickButton(page, 'Add a goal');
+      await clickButton(page, 'More options');
       await fillField(page, 'Name', 'Emergency fund');
       await fillField(page, 'Target', '0');
-      await clickButton(page, 'More options');
       await clickButton(page, 'Save goal');
     },
   },
