@@ -54,6 +54,31 @@ test.each([
   expect(store.records.getState().settings.onboardingDone).toBe(expected);
 });
 
+test.each([
+  ['dispatch', updateSettings, 1],
+  ['dispatch', () => ({}), 0],
+  ['dispatchAutomatic', updateSettings, 0],
+])(
+  'userChangeCount counts only a dispatch that changes records, case %#',
+  async (method, action, expected) => {
+    const { store } = await loadStore();
+
+    store[method](action, { appearance: 'dark' });
+
+    expect(store.status.getState().userChangeCount).toBe(expected);
+  },
+);
+
+test('a first launch on a full disk becomes ready', async () => {
+  const storage = createMemoryStorage();
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+  const store = createAppStore({ storage, initialRecords: createInitialRecords('USD') });
+
+  await store.loadRecords({ onEmptyStorage: () => {} });
+
+  expect(store.status.getState().phase).toBe('ready');
+});
+
 describe('replaceRecords', () => {
   const newRecords = buildRecords({ settings: { monthlyIncome: 9 } });
 

@@ -77,9 +77,9 @@ export function useImportFlow() {
     });
   }
 
-  return {
-    state,
-    startImport: (sourceKind, readSource) =>
-      runExclusively(() => previewImport(sourceKind, readSource)),
-  };
+  function startImport(sourceKind, readSource) {
+    runExclusively(() => previewImport(sourceKind, readSource));
+  }
+
+  return { state, startImport };
 }
