@@ -33,11 +33,17 @@ function describeLocation({ collectionName, index, record, path = '' }) {
   return [`${name} ${index + 1}`, typeof label === 'string' && shortenLabel(label.trim())];
 }
 
+function getProblemKey(fieldName, type, params) {
+  if (type === 'typeError') return `types.${params.type}`;
+  // A birthday's `day` is a number, to which the example of a date's format does not apply.
+  return type === 'calendarDay' && fieldName === 'day' ? 'dayOfMonth' : type;
+}
+
 function describeProblem({ path = '', type, params = {} }) {
   const [fieldName] = FIELD_NAME_PATTERN.exec(path) ?? [];
   if (!fieldName) return t('backup.problems.unreadable');
   const field = t([`backup.fields.${fieldName}`, 'backup.fields.other'], { name: fieldName });
-  const key = type === 'typeError' ? `types.${params.type}` : type;
+  const key = getProblemKey(fieldName, type, params);
   const { min, max, length, values } = params;
   return t([`backup.problems.${key}`, 'backup.problems.invalid'], {
     replace: { field, min, max, length, values },

@@ -15,7 +15,8 @@ function parseJson(text) {
   try {
     return JSON.parse(json);
   } catch (cause) {
-    throw new ImportError(json.startsWith('{') ? 'invalidJson' : 'wrongFile', { cause });
+    const isExport = json.includes(`"${EXPORT_APP_ID}"`);
+    throw new ImportError(isExport ? 'invalidJson' : 'wrongFile', { cause });
   }
 }
 

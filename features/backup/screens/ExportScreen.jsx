@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -25,7 +25,7 @@ export function ExportScreen() {
       <ScrollContent className="gap-3 pt-1">
         <Card hasPadding={false} className="py-1.5">
           <ListRow
-            leading={<IconTile icon={ShieldCheck} tone="teal" />}
+            leading={<IconTile icon={Smartphone} tone="teal" />}
             title={lastExportText}
             subtitle={t('backup.export.message')}
           />
