@@ -1,13 +1,14 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SearchInput } from '../../../components/SearchInput';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { TextLink } from '../../../components/TextLink';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
@@ -19,13 +20,17 @@ import { NoteRow } from './NoteRow';
 const CompanyHeader = memo(function CompanyHeader({ symbol }) {
   const openScreen = useOpenScreen();
   if (!symbol) return <SectionHeader title={t('research.notes.noCompany')} />;
+  const name = findCompany(symbol)?.name;
   return (
     <SectionHeader
-      title={findCompany(symbol)?.name ?? symbol}
+      title={name ?? symbol}
+      detail={name && symbol}
       action={
-        <TextLink
-          label={findCompany(symbol) ? symbol : t('research.notes.viewCompany')}
-          aria-label={t('research.openCompany', { symbol })}
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          label={t('research.openCompany', { symbol })}
+          className="-mx-2"
           onPress={() => openScreen('Company', { symbol })}
         />
       }

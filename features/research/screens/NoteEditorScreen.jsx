@@ -27,12 +27,9 @@ const KEYBOARD_CLEARANCE = 48;
 // Both inputs grow with their text and leave scrolling to the page, which follows the caret.
 const GROWING_INPUT_PROPS = { multiline: true, scrollEnabled: false, textAlignVertical: 'top' };
 const TITLE_STYLE = {
-  flex: 0,
-  flexBasis: 'auto',
   fontFamily: FONT_FAMILIES.bold,
   fontSize: TEXT_VARIANTS.subtitle.size,
 };
-const BODY_STYLE = { flex: 0, flexBasis: 'auto', flexGrow: 1, minHeight: 200 };
 
 function SaveStatus({ storedNote, hasUnsavedEdits }) {
   const today = useToday();
@@ -110,32 +107,35 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
         <NoteDetailChips symbol={note.symbol} industry={note.industry} onChange={editNote} />
         <Card className="mt-2 grow">
           <SaveStatus storedNote={storedNote} hasUnsavedEdits={hasUnsavedEdits} />
-          <Input
-            {...GROWING_INPUT_PROPS}
-            aria-label={t('research.editor.titleLabel')}
-            placeholder={t('research.editor.titleLabel')}
-            value={note.title}
-            onChangeText={(title) => editNote({ title })}
-            onBlur={saveDraft}
-            autoFocus={!params.noteId}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => bodyInputRef.current.focus()}
-            maxFontSizeMultiplier={TEXT_VARIANTS.subtitle.maxScale}
-            style={TITLE_STYLE}
-          />
+          <View className="flex-row">
+            <Input
+              {...GROWING_INPUT_PROPS}
+              aria-label={t('research.editor.titleLabel')}
+              placeholder={t('research.editor.titleLabel')}
+              value={note.title}
+              onChangeText={(title) => editNote({ title })}
+              onBlur={saveDraft}
+              autoFocus={!params.noteId}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => bodyInputRef.current.focus()}
+              maxFontSizeMultiplier={TEXT_VARIANTS.subtitle.maxScale}
+              style={TITLE_STYLE}
+            />
+          </View>
           <View className="h-[1px] bg-divider" />
-          <Input
-            {...GROWING_INPUT_PROPS}
-            ref={bodyInputRef}
-            aria-label={t('research.editor.bodyLabel')}
-            placeholder={t('research.editor.bodyPlaceholder')}
-            value={note.body}
-            onChangeText={(body) => editNote({ body })}
-            onBlur={saveDraft}
-            className="leading-6"
-            style={BODY_STYLE}
-          />
+          <View className="min-h-48 grow flex-row">
+            <Input
+              {...GROWING_INPUT_PROPS}
+              ref={bodyInputRef}
+              aria-label={t('research.editor.bodyLabel')}
+              placeholder={t('research.editor.bodyPlaceholder')}
+              value={note.body}
+              onChangeText={(body) => editNote({ body })}
+              onBlur={saveDraft}
+              className="leading-6"
+            />
+          </View>
         </Card>
       </KeyboardAwareScrollView>
     </DetailScreen>
