@@ -5,8 +5,9 @@ import { t } from '../../i18n';
 import { groupBy, sortBy } from '../../utils/collections';
 
 const MAX_BUBBLE_COUNT = 12;
-// A bubble's least area, as a fraction of the largest one's. It keeps every bubble 44 points wide.
-const MIN_AREA_FRACTION = 0.18;
+const MIN_RADIUS = 22;
+// Lower bounds for a bubble's area, as a fraction of the largest one's, from truest to most even.
+const MIN_AREA_FRACTIONS = [0.1, 0.2, 0.35, 0.5, 0.75];
 const MAX_RADIUS = 84;
 const BUBBLE_GAP = 4;
 
@@ -42,15 +43,11 @@ function measureExtent(circles, axis) {
   return { start, length: end - start };
 }
 
-/**
- * Packs the largest of `groups`, which must not be empty, into `width` by at most `maxHeight`.
- * Returns `{ height, bubbles }`, each bubble as `{ group, x, y, radius }`.
- */
-export function layOutBubbles(groups, width, maxHeight) {
+function packBubbles(groups, width, maxHeight, minAreaFraction) {
   const circles = packSiblings(
     groups.slice(0, MAX_BUBBLE_COUNT).map((group) => ({
       group,
-      r: Math.sqrt(Math.max(group.count / groups[0].count, MIN_AREA_FRACTION)),
+      r: Math.sqrt(Math.max(group.count / groups[0].count, minAreaFraction)),
     })),
   );
   const xExtent = measureExtent(circles, 'x');
@@ -66,4 +63,17 @@ export function layOutBubbles(groups, width, maxHeight) {
       radius: r * scale - BUBBLE_GAP / 2,
     })),
   };
+}
+
+/**
+ * Packs the largest of `groups`, which must not be empty, into `width` by at most `maxHeight`.
+ * Returns `{ height, bubbles }`, each bubble as `{ group, x, y, radius }`. Small bubbles are
+ * enlarged until they can be tapped.
+ */
+export function layOutBubbles(groups, width, maxHeight) {
+  for (const minAreaFraction of MIN_AREA_FRACTIONS) {
+    const layout = packBubbles(groups, width, maxHeight, minAreaFraction);
+    if (layout.bubbles.every(({ radius }) => radius >= MIN_RADIUS)) return layout;
+  }
+  return packBubbles(groups, width, maxHeight, 1);
 }

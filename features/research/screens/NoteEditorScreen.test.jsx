@@ -98,7 +98,12 @@ describe('saving', () => {
 
 describe('company and industry', () => {
   test.each([
-    ['a bundled company', 'coca', /Coca-Cola/, { symbol: 'KO', industry: 'Consumer Staples' }],
+    [
+      'a bundled company',
+      'coca',
+      /Coca-Cola Company/,
+      { symbol: 'KO', industry: 'Consumer Staples' },
+    ],
     ['any other symbol', 'nesn.sw', /^NESN\.SW/, { symbol: 'NESN.SW', industry: 'Other' }],
   ])('files a note under %s', async (_, query, rowName, expected) => {
     const { readNotes } = await openStoredNote();
