@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { array, assert, nat, property, uniqueArray } from 'fast-check';
 
 import { listBlocksOnWeekday } from './blocks';
 import { layOutBlocks, listPeriods, suggestBlockTimes } from './layout';
@@ -32,16 +32,16 @@ describe('layOutBlocks', () => {
   });
 
   test('never places one block over another', () => {
-    const rangeArbitrary = fc
-      .uniqueArray(fc.nat(1440), { minLength: 2, maxLength: 2 })
-      .map((minutes) => minutes.map(convertMinutesToTime).sort().join('-'));
+    const rangeArbitrary = uniqueArray(nat(1440), { minLength: 2, maxLength: 2 }).map((minutes) =>
+      minutes.map(convertMinutesToTime).sort().join('-'),
+    );
     const isCovering = (left, right) =>
       left.start < right.end &&
       right.start < left.end &&
       (left.columnIndex === right.columnIndex || left.columnCount !== right.columnCount);
 
-    fc.assert(
-      fc.property(fc.array(rangeArbitrary), (ranges) => {
+    assert(
+      property(array(rangeArbitrary), (ranges) => {
         const placements = layOutBlocks(listBlocksOnWeekday(buildBlocks(...ranges), 0), 25);
         return placements.every((left, index) =>
           placements.slice(index + 1).every((right) => !isCovering(left, right)),

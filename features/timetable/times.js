@@ -4,7 +4,7 @@ export const START_OF_DAY = '00:00';
 export const END_OF_DAY = '24:00';
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
-export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 export function convertTimeToMinutes(time) {
   return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
