@@ -18,7 +18,7 @@ export const HistoryRow = memo(function HistoryRow({ snapshot, onDelete }) {
         className="-mr-3 flex-1"
         title={formatDay(date, 'shortWithWeekday')}
         subtitle={cost !== null && t('portfolio.history.cost', { amount: formatAmount(cost) })}
-        trailing={<Amount value={value} isTabular />}
+        trailing={<Amount value={value} isTabular className="max-w-full" />}
       />
       <IconButton
         icon={Trash}

@@ -29,7 +29,7 @@ function SourceCard({ sourceName }) {
           <Text variant="caption" tone="secondary">
             {t('quotes.settings.source')}
           </Text>
-          <Text variant="subtitle">{sourceName}</Text>
+          <Text variant="heading">{sourceName}</Text>
         </View>
       </View>
       <Text variant="caption" tone="secondary">
