@@ -80,7 +80,7 @@ export const InvestorCard = memo(function InvestorCard({
   onToggle,
 }) {
   const { formatPercent } = useFormatter();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrowScreen } = useTheme();
   const { name, firm, holdings } = investor;
   return (
     <Card hasPadding={false}>
@@ -90,7 +90,7 @@ export const InvestorCard = memo(function InvestorCard({
         className="flex-row items-center gap-3 px-4 py-3.5 active:bg-fill"
         onPress={() => onToggle(name)}
       >
-        {!isLargeText && <InvestorTile name={name} />}
+        {!isLargeText && !isNarrowScreen && <InvestorTile name={name} />}
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
           <Text variant="caption" weight="medium" tone="secondary">

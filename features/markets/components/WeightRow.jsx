@@ -16,19 +16,19 @@ export function WeightRow({ leading, title, subtitle, tag, valueText, fraction, 
       onPress={onPress}
     >
       {leading}
-      <View className="flex-1 gap-1.5">
+      <View className="flex-1">
         <View className={isLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2'}>
-          <View className={isLargeText ? 'self-stretch' : 'flex-1'}>
-            <Text weight="medium">{title}</Text>
-            <Text variant="caption" tone="secondary">
-              {subtitle}
-            </Text>
-          </View>
+          <Text weight="medium" className={isLargeText ? 'max-w-full' : 'flex-1'}>
+            {title}
+          </Text>
           {tag}
           <Text weight="semibold" isTabular>
             {valueText}
           </Text>
         </View>
+        <Text variant="caption" tone="secondary" className="pb-1.5">
+          {subtitle}
+        </Text>
         <WeightBar fraction={fraction} tone={tone} />
       </View>
     </Container>

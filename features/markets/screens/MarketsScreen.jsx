@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { SectionScreen } from '../../../components/screen/SectionScreen';
 import { Segments } from '../../../components/Segments';
+import { useTheme } from '../../../context/ThemeContext';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRouteView } from '../../../hooks/useRouteView';
 import { t } from '../../../i18n';
@@ -16,6 +17,7 @@ const VIEWS = ['top30', 'sp500', 'superinvestors'];
 export function MarketsScreen() {
   const openScreen = useOpenScreen();
   const [view, setView] = useRouteView(VIEWS);
+  const labelGroup = useTheme().isNarrowScreen ? 'shortViews' : 'views';
   return (
     <SectionScreen
       actions={
@@ -25,7 +27,7 @@ export function MarketsScreen() {
       <View className="px-4 pb-3">
         <Segments
           label={t('markets.views.label')}
-          options={VIEWS.map((value) => ({ value, label: t(`markets.views.${value}`) }))}
+          options={VIEWS.map((value) => ({ value, label: t(`markets.${labelGroup}.${value}`) }))}
           value={view}
           onChange={setView}
         />

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useTheme } from '../../../context/ThemeContext';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
@@ -17,12 +18,18 @@ import { WatchRow } from './WatchRow';
 
 const getSymbol = (watchItem) => watchItem.symbol;
 const renderWatchItem = (watchItem) => <WatchRow watchItem={watchItem} />;
-const renderSectionHeader = ({ items }) => (
-  <SectionHeader
-    title={t('research.watchlist.title', { count: items.length })}
-    action={<PriceStatusTag symbols={items.map(getSymbol)} />}
-  />
-);
+const renderSectionHeader = ({ items }) => <WatchlistHeader symbols={items.map(getSymbol)} />;
+
+function WatchlistHeader({ symbols }) {
+  // At large sizes the tag leaves no room for the title. Each stale row still gives its own time.
+  const { isLargeText } = useTheme();
+  return (
+    <SectionHeader
+      title={t('research.watchlist.title', { count: symbols.length })}
+      action={!isLargeText && <PriceStatusTag symbols={symbols} />}
+    />
+  );
+}
 
 function EmptyWatchlist() {
   const openScreen = useOpenScreen();
