@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { clickButton } from './actions.mjs';
 
 /** On the Import screen, chooses `file`: a path, or Playwright's `{ name, mimeType, buffer }`. */
@@ -9,11 +7,9 @@ export async function chooseImportFile(page, file) {
   await (await chooserPromise).setFiles(file);
 }
 
-/** On the Export screen, downloads the export and returns it in the form that a chooser takes. */
+/** On the Export screen, downloads the export. Returns its path, valid while `page` is open. */
 export async function downloadExport(page) {
   const downloadPromise = page.waitForEvent('download');
   await clickButton(page, 'Save or share a file');
-  const download = await downloadPromise;
-  const buffer = await readFile(await download.path());
-  return { name: download.suggestedFilename(), mimeType: 'application/json', buffer };
+  return (await downloadPromise).path();
 }
