@@ -23,7 +23,8 @@ function getRank({ names, nameText }, terms, phrase) {
 
 /**
  * Returns `searchItems(items, query)`: the items that contain every word of `query`, ignoring case
- * and accents. Name matches come first, and ties keep their order. A blank query returns `items`.
+ * and accents. Name matches come first, and ties keep their order. A blank query returns `items`,
+ * and normalises them so that the first keystroke does not have to.
  *
  * @param getTexts `(item) => { names, details? }`, two arrays of strings. It runs once for each
  *   item object, so items must be immutable
@@ -38,7 +39,10 @@ export function createSearch(getTexts) {
 
   return function searchItems(items, query) {
     const terms = parseSearchTerms(query);
-    if (terms.length === 0) return items;
+    if (terms.length === 0) {
+      items.forEach(getEntry);
+      return items;
+    }
     const phrase = terms.join(' ');
     const matches = items
       .filter((item) => terms.every((term) => getEntry(item).fullText.includes(term)))

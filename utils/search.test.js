@@ -41,6 +41,14 @@ test('returns every item for a blank query', () => {
   expect(findNames([{ name: 'Rent' }, { name: 'Gym' }], ' ')).toEqual(['Rent', 'Gym']);
 });
 
+test('reads the items on a blank query, ahead of the first keystroke', () => {
+  const getTextsSpy = jest.fn(getTexts);
+
+  createSearch(getTextsSpy)([{ name: 'Rent' }], '');
+
+  expect(getTextsSpy).toHaveBeenCalledTimes(1);
+});
+
 test('reads each item once across queries', () => {
   const getTextsSpy = jest.fn(getTexts);
   const searchItems = createSearch(getTextsSpy);

@@ -20,10 +20,8 @@ function listSearchableCompanies({ watchItems }) {
   return [...watchItems.filter(({ symbol }) => !findCompany(symbol)), ...listCompanies()];
 }
 
-/** Returns `[{ kind, items }]` in display order, without the kinds that have no match. */
-export function searchEverything(records, query) {
-  if (parseSearchTerms(query).length === 0) return [];
-  const itemsByKind = {
+function searchEachKind(records, query) {
+  return {
     bills: searchByName(records.bills, query),
     assets: searchByName(records.assets, query),
     goals: searchByName(records.goals, query),
@@ -37,7 +35,17 @@ export function searchEverything(records, query) {
     companies: searchCompanies(listSearchableCompanies(records), query),
     articles: searchArticles(listArticles(), query),
   };
-  return Object.entries(itemsByKind)
+}
+
+/** Normalises every record, which takes several times as long as a search. */
+export function indexEverything(records) {
+  searchEachKind(records, '');
+}
+
+/** Returns `[{ kind, items }]` in display order, without the kinds that have no match. */
+export function searchEverything(records, query) {
+  if (parseSearchTerms(query).length === 0) return [];
+  return Object.entries(searchEachKind(records, query))
     .filter(([, items]) => items.length > 0)
     .map(([kind, items]) => ({ kind, items }));
 }

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,10 +9,12 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { TextLink } from '../../../components/TextLink';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
-import { searchEverything } from '../results';
+import { indexEverything, searchEverything } from '../results';
 import { ResultRow } from './ResultRow';
 
 const COLLAPSED_RESULT_COUNT = 3;
+// After the screen's first paint, and before the keyboard has opened.
+const INDEXING_DELAY_MS = 100;
 
 const getResultKey = (item) => item.id ?? item.symbol;
 // A price refresh changes no result.
@@ -53,6 +55,11 @@ export const ResultList = memo(function ResultList({ query }) {
   const records = useRecords(useShallow(omitPriceCache));
   const [expansion, setExpansion] = useState({ kind: null, query });
   const groups = useMemo(() => searchEverything(records, query), [records, query]);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => indexEverything(records), INDEXING_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [records]);
 
   const sections = useMemo(() => {
     const expandedGroup =
