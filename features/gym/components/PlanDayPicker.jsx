@@ -5,13 +5,14 @@ import { t } from '../../../i18n';
 import { formatWeekday } from '../../../utils/dayFormat';
 import { countDoneExercises } from '../plan';
 
-/** A ring marks a day with exercises to do, and a filled dot a day that is done. */
+/** A ring marks a day with exercises to do, and a filled dot a completed day. */
 function getMarkerClasses(isDone, isSelected) {
   if (isSelected) return `border-onPrimary ${isDone ? 'bg-onPrimary' : 'bg-transparent'}`;
   return isDone ? 'border-positive bg-positive' : 'border-primary bg-transparent';
 }
 
 function DayTab({ dayIndex, exercises, isSelected, onSelect }) {
+  const weekday = formatWeekday(dayIndex, 'weekdayShort');
   const doneCount = countDoneExercises(exercises);
   const totalCount = exercises.length;
   const status =
@@ -20,12 +21,12 @@ function DayTab({ dayIndex, exercises, isSelected, onSelect }) {
     <Pressable
       role="tab"
       aria-selected={isSelected}
-      aria-label={`${formatWeekday(dayIndex, 'weekday')}, ${status}`}
+      aria-label={`${weekday}, ${status}`}
       className={`h-12 flex-1 items-center gap-1 rounded-input pt-2.5 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-fill'}`}
       onPress={() => onSelect(dayIndex)}
     >
       <Text variant="axis" weight="semibold" tone={isSelected ? 'onPrimary' : 'text'}>
-        {formatWeekday(dayIndex, 'weekdayShort')}
+        {weekday}
       </Text>
       {totalCount > 0 ? (
         <View

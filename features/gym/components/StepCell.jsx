@@ -10,6 +10,8 @@ import { applyOpacity } from '../../../utils/colors';
 import { formatDay } from '../../../utils/dayFormat';
 
 const BELOW_GOAL_OPACITY = 0.45;
+// Extends the bar's press target over the two labels below it.
+const LABEL_HIT_SLOP = { bottom: 32, left: 2, right: 2 };
 
 /** Rounds a count from 1,000 to the nearest hundred, so that its compact form fits the cell. */
 function roundSteps(steps) {
@@ -29,35 +31,30 @@ export function StepCell({ date, steps, today, dailyGoal, fullHeightSteps, onPre
       steps >= dailyGoal ? colors.teal : applyOpacity(colors.teal, BELOW_GOAL_OPACITY),
   };
   return (
-    <Pressable
-      role="button"
-      aria-label={`${formatDay(date, 'longWithWeekday')}, ${stepsLabel}`}
-      disabled={isDisabled}
-      className="flex-1 active:opacity-60"
-      onPress={onPress}
-    >
-      <View
-        className={`mx-0.5 mb-1 h-16 overflow-hidden rounded-tile bg-fill ${hasEntry ? 'justify-end' : 'items-center justify-center'} ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
+    <View className="flex-1">
+      <Pressable
+        role="button"
+        aria-label={`${formatDay(date, 'longWithWeekday')}, ${stepsLabel}`}
+        disabled={isDisabled}
+        className={`mx-0.5 mb-1 h-16 overflow-hidden rounded-tile bg-fill active:opacity-60 ${hasEntry ? 'justify-end' : 'items-center justify-center'} ${isDisabled ? 'opacity-50' : ''}`}
+        hitSlop={LABEL_HIT_SLOP}
+        onPress={onPress}
       >
         {hasEntry && <View className="rounded-t-[10px]" style={barStyle} />}
         {!hasEntry && !isDisabled && <Icon icon={Plus} tone="teal" size={18} />}
+      </Pressable>
+      <View aria-hidden className="pointer-events-none items-center">
+        <Text variant="axis" weight="semibold" tone={hasEntry ? 'text' : 'secondary'}>
+          {formatNumber(roundSteps(steps), { isCompact: true })}
+        </Text>
+        <Text
+          variant="axis"
+          weight={date === today ? 'bold' : 'medium'}
+          tone={date === today ? 'primary' : 'secondary'}
+        >
+          {formatDay(date, 'weekdayInitial')}
+        </Text>
       </View>
-      <Text
-        variant="axis"
-        weight="semibold"
-        tone={hasEntry ? 'text' : 'secondary'}
-        className="text-center"
-      >
-        {formatNumber(roundSteps(steps), { isCompact: true })}
-      </Text>
-      <Text
-        variant="axis"
-        weight={date === today ? 'bold' : 'medium'}
-        tone={date === today ? 'primary' : 'secondary'}
-        className="text-center"
-      >
-        {formatDay(date, 'weekdayInitial')}
-      </Text>
-    </Pressable>
+    </View>
   );
 }

@@ -27,29 +27,29 @@ function StepTotal({ week: { totalSteps, remainingSteps, percent }, stepGoal, on
     remaining: formatNumber(remainingSteps),
   });
   return (
-    <Pressable
-      role="button"
-      aria-label={t('gym.steps.editGoal', { total, goalStatus })}
-      className="flex-row items-center gap-3 pb-3 active:opacity-60"
-      onPress={onEditGoal}
-    >
-      <View className="flex-1">
+    <View className="flex-row items-center gap-3 pb-3">
+      <Pressable
+        role="button"
+        aria-label={t('gym.steps.editGoal', { total, goalStatus })}
+        className="flex-1 active:opacity-60"
+        onPress={onEditGoal}
+      >
         <Text variant="figure" testID="gym-step-total">
           {total}
         </Text>
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="caption" tone="secondary" className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text variant="caption" tone="secondary" className="max-w-full">
             {goalStatus}
           </Text>
           <Icon icon={Pencil} tone="primary" size={14} />
         </View>
-      </View>
+      </Pressable>
       <ProgressRing progress={totalSteps / stepGoal} size={RING_SIZE} tone="teal">
         <Text variant="cell" weight="semibold">
           {formatPercent(percent, { decimalCount: 0 })}
         </Text>
       </ProgressRing>
-    </Pressable>
+    </View>
   );
 }
 

@@ -64,7 +64,7 @@ function useWeightConversion(form, exercise, planUnit, weightUnit) {
     if (!exercise || form.getFieldState('weight').isDirty) return;
     const savedWeight = { weight: exercise.weight, weightUnit: exercise.weightUnit ?? planUnit };
     const weight = convertWeightToPlanUnit(savedWeight, weightUnit);
-    form.resetField('weight', { defaultValue: formatNumberInput(weight, 'amount', locale) });
+    form.resetField('weight', { defaultValue: formatNumberInput(weight, 'precise', locale) });
   }, [exercise, form, locale, planUnit, weightUnit]);
 }
 
@@ -82,7 +82,7 @@ export function ExerciseFormScreen({ route: { params } }) {
   const exercise = getExercise(workoutPlan, location);
   const form = useRecordForm({
     schema: exerciseFormSchema,
-    numberFields: { sets: 'integer', reps: 'integer', weight: 'amount' },
+    numberFields: { sets: 'integer', reps: 'integer', weight: 'precise' },
     initialValues: getInitialValues(exercise, planDay, settings.weightUnit),
   });
   const weightUnit = useWatch({ control: form.control, name: 'weightUnit' });

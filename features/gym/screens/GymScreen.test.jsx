@@ -32,7 +32,7 @@ describe('selected day', () => {
     await renderPlan(WORKOUTS);
 
     expect(screen.getByRole('tab', { name: 'Week 2' })).toBeSelected();
-    expect(screen.getByRole('tab', { name: 'Wednesday, 0 of 1 done' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Wed, 0 of 1 done' })).toBeSelected();
   });
 
   test('follows the route params', async () => {
@@ -47,7 +47,7 @@ describe('exercise', () => {
     const { readPlan } = await renderPlan([]);
 
     await pressTab('Week 3');
-    await pressTab('Friday, rest day');
+    await pressTab('Fri, rest day');
     await pressButton('Add an exercise');
     await fillField('Exercise', 'Back squat');
     await fillField('Sets', '4');

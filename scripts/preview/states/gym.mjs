@@ -12,7 +12,7 @@ export default [
     scenarios: ['sample', 'long-text'],
     prepare: (page) => clickButton(page, 'Previous week'),
   },
-  { name: 'gym-rest-day', path, prepare: (page) => clickTab(page, 'Tuesday, rest day') },
+  { name: 'gym-rest-day', path, prepare: (page) => clickTab(page, 'Tue, rest day') },
   { name: 'gym-menu', path, prepare: (page) => clickButton(page, 'Plan options') },
   {
     name: 'gym-copy-week',
