@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { useTheme } from '../context/ThemeContext';
 
-const VALUE_WIDTH_BY_VALUE_COUNT = { 1: '36%', 2: '28%', 3: '26%' };
+const VALUE_WIDTH_BY_VALUE_COUNT = { 1: '36%', 2: '30%', 3: '26%' };
 
 // The number formatter writes this sign before a negative value.
 const MINUS_SIGN = '−';
@@ -46,13 +46,13 @@ function GridRow({ valueHeadings, valueStyle, row: { label, values, isTotal } })
       aria-label={[label, ...spokenValues].join(', ')}
       className="flex-row items-center border-t border-divider py-2.5"
     >
-      <Text role="rowheader" weight={isTotal ? 'semibold' : 'medium'} className="flex-1">
+      <Text role="rowheader" variant="cell" weight={isTotal ? 'semibold' : 'medium'} className="flex-1">
         {label}
       </Text>
       {values.map((value, index) => (
         <ValueText
           key={index}
-          role="cell"
+          role="cell" variant="cell"
           value={value}
           isTotal={isTotal}
           className="text-right"
@@ -93,10 +93,9 @@ export function DataTable({ headings, rows }) {
           <Text
             key={heading}
             role="columnheader"
-            variant="caption"
-            weight="medium"
+            variant="axis"
             tone="secondary"
-            className={index === 0 ? 'flex-1' : 'pl-1 text-right'}
+            className={index === 0 ? 'flex-1' : 'pl-2 text-right'}
             style={index === 0 ? undefined : valueStyle}
           >
             {heading}

@@ -1,8 +1,9 @@
+import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SymbolTile } from '../../../components/SymbolTile';
-import { Tag } from '../../../components/Tag';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
@@ -19,7 +20,8 @@ export const CoverageRow = memo(function CoverageRow({ entry }) {
       leading={<SymbolTile symbol={symbol} />}
       title={name}
       subtitle={`${symbol} · ${summary}`}
-      trailing={isWatched && <Tag label={t('coverage.watching')} tone="violet" />}
+      aria-label={isWatched ? t('coverage.watchedLabel', { name, symbol, summary }) : undefined}
+      accessory={isWatched && <Icon icon={Star} tone="primary" size={18} />}
       hasChevron
       onPress={() => openScreen('Company', { symbol })}
     />

@@ -9,7 +9,7 @@ import { createBarScale } from '../financials';
 
 const CHART_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_RADIUS = 6;
+const MAX_BAR_RADIUS = 4;
 
 // `start` and `width` are fractions of one year's column.
 const SERIES = [
@@ -54,7 +54,7 @@ function Bars({ financials }) {
 function Legend() {
   const { colors } = useTheme();
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap justify-center gap-x-2.5 gap-y-1">
       {SERIES.map(({ field, tone, opacity }) => (
         <View key={field} className="flex-row items-center gap-1.5">
           <View

@@ -1,19 +1,20 @@
+import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
 
+import { IconButton } from '../../../components/IconButton';
 import { SectionScreen } from '../../../components/screen/SectionScreen';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { listCoverage } from '../../../content/coverage';
+import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
 import { groupBy, sortBy } from '../../../utils/collections';
 import { CoverageRow } from '../components/CoverageRow';
 
 const getSymbol = (entry) => entry.symbol;
 const renderEntry = (entry) => <CoverageRow entry={entry} />;
-const renderSectorHeader = ({ key, items }) => (
-  <SectionHeader title={key} detail={t('coverage.companyCount', { count: items.length })} />
-);
+const renderSectorHeader = ({ key }) => <SectionHeader title={formatIndustry(key)} />;
 
 function groupBySector(entries) {
   const sortedEntries = sortBy(entries, (entry) => entry.name);
@@ -23,10 +24,11 @@ function groupBySector(entries) {
 }
 
 export function CoverageScreen() {
+  const openScreen = useOpenScreen();
   const entries = listCoverage();
   const sections = useMemo(() => groupBySector(entries), [entries]);
   return (
-    <SectionScreen>
+    <SectionScreen actions={<IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />}>
       <SectionedList
         sections={sections}
         getItemKey={getSymbol}

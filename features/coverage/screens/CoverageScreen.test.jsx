@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressElement, pressTab, revealListRows } from '../../../test/userActions';
@@ -52,7 +52,7 @@ describe('list', () => {
     await pressButton('Add to watchlist');
     await pressButton('Back');
 
-    expect(within(screen.getByTestId('coverage-AMZN')).getByText('Watching')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Amazon, AMZN, on your watchlist/ })).toBeOnTheScreen();
   });
 });
 

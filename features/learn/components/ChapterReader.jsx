@@ -48,7 +48,7 @@ function NextChapterCard({ chapterId, onLeave }) {
 }
 
 export function ChapterReader({ chapter }) {
-  const { isRead, setIsRead, handleScroll } = useReadStatus(chapter.id);
+  const { isRead, setIsRead, handleFooterLayout, handleScroll } = useReadStatus(chapter.id);
   const { opening, remainder } = splitOpening(chapter.body);
   // False for the first paint, which then has only one screenful of text to parse and lay out.
   const isRemainderRendered = useDeferredValue(true, false);
@@ -73,7 +73,7 @@ export function ChapterReader({ chapter }) {
         className="mx-1 gap-4"
         showsVerticalScrollIndicator
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={isRemainderRendered ? handleScroll : undefined}
+        onScroll={handleScroll}
       >
         <View className="gap-1.5 pt-2">
           <Text variant="caption" weight="semibold" tone="primary">
@@ -87,8 +87,8 @@ export function ChapterReader({ chapter }) {
         {isRemainderRendered && (
           <>
             <ArticleMarkdown markdown={remainder} />
-            <NextChapterCard chapterId={chapter.id} onLeave={() => setIsRead(true)} />
-            <Disclaimer section={chapter.section} />
+            <View testID="article-footer" className="gap-3" onLayout={handleFooterLayout}><NextChapterCard chapterId={chapter.id} onLeave={() => setIsRead(true)} />
+            <Disclaimer section={chapter.section} /></View>
           </>
         )}
       </ScrollContent>

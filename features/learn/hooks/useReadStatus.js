@@ -3,24 +3,27 @@ import { useRef } from 'react';
 import { useDispatch, useRecords } from '../../../hooks/useRecords';
 import { setArticleRead } from '../actions';
 
-// About the height of the footer, so that reaching the last paragraph counts.
-const END_DISTANCE = 160;
-
-/** `handleScroll` marks the article read at its end, unless the reader has set the status. */
+/** Marks the article read when its footer scrolls into view, unless the reader has set the status. */
 export function useReadStatus(articleId) {
   const dispatch = useDispatch();
   const isRead = useRecords(({ settings }) => settings.readArticleIds.includes(articleId));
   const hasSetStatusRef = useRef(false);
+  // Unreachable until the footer has a layout: before that, the scroll view ends mid-article.
+  const footerYRef = useRef(Infinity);
 
   function setIsRead(value) {
     hasSetStatusRef.current = true;
     if (value !== isRead) dispatch(setArticleRead, articleId, value);
   }
 
-  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const remainingDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    if (remainingDistance <= END_DISTANCE && !hasSetStatusRef.current) setIsRead(true);
+  function handleFooterLayout({ nativeEvent: { layout } }) {
+    footerYRef.current = layout.y;
   }
 
-  return { isRead, setIsRead, handleScroll };
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    const isFooterVisible = contentOffset.y + layoutMeasurement.height > footerYRef.current;
+    if (isFooterVisible && !hasSetStatusRef.current) setIsRead(true);
+  }
+
+  return { isRead, setIsRead, handleFooterLayout, handleScroll };
 }

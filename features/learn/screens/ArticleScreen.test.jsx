@@ -10,8 +10,11 @@ async function readStoredArticleIds({ readStoredRecords }) {
   return (await readStoredRecords()).settings.readArticleIds;
 }
 
-/** The article is 3,000 points tall in a window of 800, so an `offset` of 2,200 is its end. */
-async function scrollArticleTo(offset) {
+/** The footer starts at 2,800 points in a window of 800, so it shows from an `offset` of 2,000. */
+async function scrollArticleTo(offset, { isFooterLaidOut = true } = {}) {
+  if (isFooterLaidOut) {
+    fireEvent(screen.getByTestId('article-footer'), 'layout', { nativeEvent: { layout: { y: 2800 } } });
+  }
   fireEvent.scroll(screen.getByTestId('article-scroll'), {
     nativeEvent: {
       contentOffset: { x: 0, y: offset },
@@ -49,6 +52,14 @@ describe('read status', () => {
     const app = await renderArticle('cash-flow');
 
     await scrollArticleTo(1100);
+
+    expect(await readStoredArticleIds(app)).toEqual([]);
+  });
+
+  test('leaves a chapter unread while only its opening is laid out', async () => {
+    const app = await renderArticle('cash-flow');
+
+    await scrollArticleTo(2200, { isFooterLaidOut: false });
 
     expect(await readStoredArticleIds(app)).toEqual([]);
   });

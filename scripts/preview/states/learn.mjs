@@ -2,10 +2,12 @@ import { scrollToEnd } from '../actions.mjs';
 
 const path = '/investments/learn';
 
-const scrollToTable = (page) =>
-  page
+async function scrollToTable(page) {
+  await page.getByTestId('article-footer').waitFor();
+  await page
     .getByRole('heading', { name: 'Worked example' })
     .evaluate((heading) => heading.nextElementSibling.nextElementSibling.scrollIntoView());
+}
 
 export default [
   { name: 'learn-guide', path, scenarios: ['empty', 'sample', 'large'] },
