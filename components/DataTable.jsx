@@ -26,11 +26,11 @@ function StackedRow({ valueHeadings, row: { label, values, isTotal } }) {
     <View accessible className="border-t border-divider py-2.5">
       <Text weight="semibold">{label}</Text>
       {values.map((value, index) => (
-        <View key={index} className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text variant="caption" tone="secondary" className="max-w-full">
+        <View key={index} className="flex-row items-center gap-3">
+          <Text variant="caption" tone="secondary" className="flex-1">
             {valueHeadings[index]}
           </Text>
-          <ValueText value={value} isTotal={isTotal} className="grow text-right" />
+          <ValueText value={value} isTotal={isTotal} />
         </View>
       ))}
     </View>
@@ -46,13 +46,19 @@ function GridRow({ valueHeadings, valueStyle, row: { label, values, isTotal } })
       aria-label={[label, ...spokenValues].join(', ')}
       className="flex-row items-center border-t border-divider py-2.5"
     >
-      <Text role="rowheader" variant="cell" weight={isTotal ? 'semibold' : 'medium'} className="flex-1">
+      <Text
+        role="rowheader"
+        variant="cell"
+        weight={isTotal ? 'semibold' : 'medium'}
+        className="flex-1"
+      >
         {label}
       </Text>
       {values.map((value, index) => (
         <ValueText
           key={index}
-          role="cell" variant="cell"
+          role="cell"
+          variant="cell"
           value={value}
           isTotal={isTotal}
           className="text-right"

@@ -1,4 +1,4 @@
-import { createScenarioRecords } from '../dev/scenarios';
+import { createFakeQuoteService } from '../dev/fakes/quoteService';
 import { renderApp } from '../test/renderApp';
 
 // Jest runs a mock's factory when its module is first required, and caches the result for the file.
@@ -17,13 +17,27 @@ jest.mock('./data/markets.json', () => {
   return jest.requireActual('./data/markets.json');
 });
 
+/** The generator reads the market data itself, so it runs in a module registry of its own. */
+function createSampleRecords() {
+  let records;
+  jest.isolateModules(() => {
+    records = require('../dev/scenarios').createScenarioRecords('sample', { today: '2027-01-11' });
+  });
+  mockLoadedFiles.length = 0;
+  return records;
+}
+
 test('loads no bundled JSON until a screen shows it', async () => {
-  const records = createScenarioRecords('sample', { today: '2027-01-11' });
-  const { restartApp } = await renderApp({ records });
+  // Online, the fake looks each symbol up in the market data.
+  const quoteService = createFakeQuoteService({ failure: 'offline' });
+  const { restartApp } = await renderApp({
+    records: createSampleRecords(),
+    services: { quoteService },
+  });
   const filesLoadedAtStartup = [...mockLoadedFiles];
 
-  await restartApp({ path: '/investments/learn' });
+  await restartApp({ path: '/investments/markets' });
 
   expect(filesLoadedAtStartup).toEqual([]);
-  expect(mockLoadedFiles).toEqual(['learn.json']);
+  expect(mockLoadedFiles).toEqual(['markets.json']);
 });

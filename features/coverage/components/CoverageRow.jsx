@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SymbolTile } from '../../../components/SymbolTile';
+import { useTheme } from '../../../context/ThemeContext';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
@@ -11,13 +12,14 @@ import { t } from '../../../i18n';
 export const CoverageRow = memo(function CoverageRow({ entry }) {
   const { symbol, name, summary } = entry;
   const openScreen = useOpenScreen();
+  const { isLargeText } = useTheme();
   const isWatched = useRecords(({ watchItems }) =>
     watchItems.some((watchItem) => watchItem.symbol === symbol),
   );
   return (
     <ListRow
       testID={`coverage-${symbol}`}
-      leading={<SymbolTile symbol={symbol} />}
+      leading={!isLargeText && <SymbolTile symbol={symbol} />}
       title={name}
       subtitle={`${symbol} · ${summary}`}
       aria-label={isWatched ? t('coverage.watchedLabel', { name, symbol, summary }) : undefined}

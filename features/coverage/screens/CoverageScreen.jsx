@@ -10,6 +10,7 @@ import { listCoverage } from '../../../content/coverage';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
 import { groupBy, sortBy } from '../../../utils/collections';
+import { formatIndustry } from '../../research/industries';
 import { CoverageRow } from '../components/CoverageRow';
 
 const getSymbol = (entry) => entry.symbol;
@@ -28,7 +29,11 @@ export function CoverageScreen() {
   const entries = listCoverage();
   const sections = useMemo(() => groupBySector(entries), [entries]);
   return (
-    <SectionScreen actions={<IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />}>
+    <SectionScreen
+      actions={
+        <IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />
+      }
+    >
       <SectionedList
         sections={sections}
         getItemKey={getSymbol}

@@ -26,14 +26,14 @@ describe('list', () => {
 
     expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
       'Investments',
-      'Communication Services',
-      'Consumer Discretionary',
-      'Consumer Staples',
+      'Communications',
+      'Consumer discretionary',
+      'Consumer staples',
       'Energy',
       'Financials',
-      'Health Care',
+      'Health care',
       'Industrials',
-      'Information Technology',
+      'Technology',
     ]);
   });
 
@@ -52,7 +52,9 @@ describe('list', () => {
     await pressButton('Add to watchlist');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: /^Amazon, AMZN, on your watchlist/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Amazon, AMZN, on your watchlist/ }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 
+import { ProminentText } from './ProminentText';
 import { Card } from '../../../components/Card';
 import { DataTable } from '../../../components/DataTable';
 import { Text } from '../../../components/Text';
@@ -43,9 +44,9 @@ const RULES = {
     </View>
   ),
   heading2: (node, children) => (
-    <Text key={node.key} role="heading" variant="subtitle" className="pt-3">
+    <ProminentText key={node.key} role="heading" variant="subtitle" className="pt-3">
       {children}
-    </Text>
+    </ProminentText>
   ),
   paragraph: (node, children) => (
     <Text key={node.key} variant="prose">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ArticleMarkdown } from './ArticleMarkdown';
 import { Disclaimer } from './Disclaimer';
+import { ProminentText } from './ProminentText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DetailScreen } from '../../../components/screen/DetailScreen';
@@ -79,16 +80,18 @@ export function ChapterReader({ chapter }) {
           <Text variant="caption" weight="semibold" tone="primary">
             {describeChapter(chapter)} · {readingTime}
           </Text>
-          <Text role="heading" variant="title">
+          <ProminentText role="heading" variant="title">
             {chapter.title}
-          </Text>
+          </ProminentText>
         </View>
         <ArticleMarkdown markdown={opening} />
         {isRemainderRendered && (
           <>
             <ArticleMarkdown markdown={remainder} />
-            <View testID="article-footer" className="gap-3" onLayout={handleFooterLayout}><NextChapterCard chapterId={chapter.id} onLeave={() => setIsRead(true)} />
-            <Disclaimer section={chapter.section} /></View>
+            <View testID="article-footer" className="gap-3" onLayout={handleFooterLayout}>
+              <NextChapterCard chapterId={chapter.id} onLeave={() => setIsRead(true)} />
+              <Disclaimer section={chapter.section} />
+            </View>
           </>
         )}
       </ScrollContent>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ProminentText } from './ProminentText';
 import { HeroCard } from '../../../components/HeroCard';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { Text } from '../../../components/Text';
@@ -13,9 +14,9 @@ export function ProgressCard({ caption, title, readCount, chapterCount, onPress 
         <Text variant="caption" weight="medium" tone="heroSecondary">
           {caption}
         </Text>
-        <Text variant="subtitle" tone="white">
+        <ProminentText variant="subtitle" tone="white">
           {title}
-        </Text>
+        </ProminentText>
         <View className="my-1.5 h-1.5 overflow-hidden rounded-full bg-heroDivider">
           <View
             className="h-1.5 rounded-full bg-heroAccent"

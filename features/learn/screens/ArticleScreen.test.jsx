@@ -13,7 +13,9 @@ async function readStoredArticleIds({ readStoredRecords }) {
 /** The footer starts at 2,800 points in a window of 800, so it shows from an `offset` of 2,000. */
 async function scrollArticleTo(offset, { isFooterLaidOut = true } = {}) {
   if (isFooterLaidOut) {
-    fireEvent(screen.getByTestId('article-footer'), 'layout', { nativeEvent: { layout: { y: 2800 } } });
+    fireEvent(screen.getByTestId('article-footer'), 'layout', {
+      nativeEvent: { layout: { y: 2800 } },
+    });
   }
   fireEvent.scroll(screen.getByTestId('article-scroll'), {
     nativeEvent: {

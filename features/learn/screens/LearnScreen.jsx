@@ -16,7 +16,11 @@ export function LearnScreen() {
   const openScreen = useOpenScreen();
   const [view, setView] = useRouteView(VIEWS);
   return (
-    <SectionScreen actions={<IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />}>
+    <SectionScreen
+      actions={
+        <IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />
+      }
+    >
       <View className="px-4 pb-3">
         <Segments
           label={t('learn.viewsLabel')}
