@@ -26,7 +26,7 @@ function StackedRow({ valueHeadings, row: { label, values, isTotal } }) {
     <View accessible className="border-t border-divider py-2.5">
       <Text weight="semibold">{label}</Text>
       {values.map((value, index) => (
-        <View key={index} className="flex-row items-center gap-3">
+        <View key={index} className="flex-row items-center gap-3 pt-1">
           <Text variant="caption" tone="secondary" className="flex-1">
             {valueHeadings[index]}
           </Text>

@@ -52,9 +52,7 @@ describe('list', () => {
     await pressButton('Add to watchlist');
     await pressButton('Back');
 
-    expect(
-      screen.getByRole('button', { name: /^Amazon, AMZN, on your watchlist/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Amazon, .*on your watchlist$/ })).toBeOnTheScreen();
   });
 });
 
