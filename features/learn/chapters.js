@@ -1,6 +1,7 @@
-import { listArticles } from '../../content/learn';
+import { findArticle, listArticles } from '../../content/learn';
 import { findById } from '../../utils/collections';
 
+const CHAPTER_SECTIONS = ['guide', 'accounting'];
 const WORDS_PER_MINUTE = 200;
 const HEADING_START = /^(?=## )/m;
 // The introduction and the first headed section are taller than a phone's screen.
@@ -13,15 +14,14 @@ export function listChapters(section) {
     .map((article, index) => ({ ...article, number: index + 1 }));
 }
 
-const listAllChapters = () => [...listChapters('guide'), ...listChapters('accounting')];
-
 export function findChapter(id) {
-  return findById(listAllChapters(), id);
+  const section = findArticle(id)?.section;
+  return CHAPTER_SECTIONS.includes(section) ? findById(listChapters(section), id) : undefined;
 }
 
 /** The guide's last chapter leads to the first on accounting, whose last has no successor. */
 export function findNextChapter(id) {
-  const chapters = listAllChapters();
+  const chapters = CHAPTER_SECTIONS.flatMap((section) => listChapters(section));
   return chapters[chapters.findIndex((chapter) => chapter.id === id) + 1];
 }
 

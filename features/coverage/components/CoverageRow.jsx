@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -8,6 +9,14 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useRecords } from '../../../hooks/useRecords';
 import { t } from '../../../i18n';
+
+function WatchedMark() {
+  return (
+    <View role="img" aria-label={t('coverage.watched')}>
+      <Icon icon={Star} tone="primary" size={18} />
+    </View>
+  );
+}
 
 export const CoverageRow = memo(function CoverageRow({ entry }) {
   const { symbol, name, summary } = entry;
@@ -22,8 +31,7 @@ export const CoverageRow = memo(function CoverageRow({ entry }) {
       leading={!isLargeText && <SymbolTile symbol={symbol} />}
       title={name}
       subtitle={`${symbol} · ${summary}`}
-      aria-label={isWatched ? t('coverage.watchedLabel', { name, symbol, summary }) : undefined}
-      accessory={isWatched && <Icon icon={Star} tone="primary" size={18} />}
+      accessory={isWatched && <WatchedMark />}
       hasChevron
       onPress={() => openScreen('Company', { symbol })}
     />

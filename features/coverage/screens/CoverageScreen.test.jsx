@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressElement, pressTab, revealListRows } from '../../../test/userActions';
@@ -52,7 +52,9 @@ describe('list', () => {
     await pressButton('Add to watchlist');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: /^Amazon, .*on your watchlist$/ })).toBeOnTheScreen();
+    expect(
+      within(screen.getByTestId('coverage-AMZN')).getByLabelText('On your watchlist'),
+    ).toBeOnTheScreen();
   });
 });
 
