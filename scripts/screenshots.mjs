@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { startPreview } from './preview/preview.mjs';
@@ -32,12 +33,21 @@ async function captureState(preview, state, width) {
 }
 
 const states = (await listScreenStates()).filter(({ name }) => new RegExp(options.only).test(name));
+const widths = options.widths.split(',').map(Number);
+const pendingCaptures = states.flatMap((state) => widths.map((width) => ({ state, width })));
+
+async function capturePendingStates(preview) {
+  while (pendingCaptures.length > 0) {
+    const { state, width } = pendingCaptures.shift();
+    await captureState(preview, state, width);
+  }
+}
+
 const preview = await startPreview();
 try {
-  for (const state of states) {
-    const widths = options.widths.split(',').map(Number);
-    await Promise.all(widths.map((width) => captureState(preview, state, width)));
-  }
+  await Promise.all(
+    Array.from({ length: availableParallelism() }, () => capturePendingStates(preview)),
+  );
 } finally {
   await preview.close();
 }
