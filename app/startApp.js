@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { startModulePreload } from './preloadModules';
 import { assetSubscriptions } from '../features/assets/subscriptions';
 import { openRecords } from '../features/backup/openRecords';
 import { backupSubscriptions } from '../features/backup/subscriptions';
@@ -12,6 +13,7 @@ import { startTimeUpdates } from '../store/createTimeStore';
 // Work that follows the records. Each takes the app context and returns its stop function.
 const SUBSCRIPTIONS = [
   startSaveRetry,
+  startModulePreload,
   startBillRollForward,
   startDoneAtBackfill,
   ...portfolioSubscriptions,

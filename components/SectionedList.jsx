@@ -4,9 +4,13 @@ import { FlatList, View } from 'react-native';
 import { Divider } from './Divider';
 import { SCREEN_MARGIN } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useProgressiveItems } from '../hooks/useIsFirstRender';
 
 /** Keeps about one screenful of rows mounted above and below the visible ones. */
 export const LIST_WINDOW_PROPS = { initialNumToRender: 10, maxToRenderPerBatch: 6, windowSize: 3 };
+
+/** The rows of a list's first paint. The rest of the screenful follows in a background render. */
+export const FIRST_PAINT_ROW_COUNT = 4;
 
 const getRecordId = (record) => record.id;
 const getCellKey = (cell) => cell.key;
@@ -55,6 +59,7 @@ export function SectionedList({
   ...listProps
 }) {
   const cells = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
+  const renderedCells = useProgressiveItems(cells, FIRST_PAINT_ROW_COUNT);
   const paddingBottom = useBottomClearance();
 
   const renderCell = useCallback(
@@ -73,12 +78,12 @@ export function SectionedList({
 
   return (
     <FlatList
-      data={cells}
+      data={renderedCells}
       renderItem={renderCell}
       keyExtractor={getCellKey}
       {...LIST_WINDOW_PROPS}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={renderedCells.length === cells.length ? footer : null}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

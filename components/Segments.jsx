@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { RADII, SHADOWS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useHaptics } from '../hooks/useHaptics';
+import { useOptimisticChoice } from '../hooks/useOptimisticChoice';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
 
 function SelectionIndicator({ index, count }) {
@@ -31,14 +32,15 @@ function SelectionIndicator({ index, count }) {
 export function Segments({ label, options, value, onChange, role = 'tab' }) {
   const { isLargeText } = useTheme();
   const playHaptic = useHaptics();
+  const [shownValue, chooseValue] = useOptimisticChoice(value, onChange);
   if (isLargeText) return <Chips {...{ label, options, value, onChange, role }} />;
 
   function selectOption(option) {
     playHaptic('selection');
-    onChange(option.value);
+    chooseValue(option.value);
   }
 
-  const selectedIndex = options.findIndex((option) => option.value === value);
+  const selectedIndex = options.findIndex((option) => option.value === shownValue);
   return (
     <View className="rounded-input bg-fill px-[3px]">
       <View

@@ -22,7 +22,7 @@ export function TabStrip({ options, value, onChange }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View role="tablist" className="grow flex-row justify-between px-3">
+        <View role="tablist" className="grow flex-row justify-between px-3.5">
           {options.map((option) => {
             const isSelected = option.value === value;
             return (
@@ -30,7 +30,7 @@ export function TabStrip({ options, value, onChange }) {
                 key={option.value}
                 role="tab"
                 aria-selected={isSelected}
-                className="min-h-11 min-w-11 items-center justify-center px-2 active:opacity-60"
+                className="min-h-11 min-w-11 items-center justify-center px-1.5 active:opacity-60"
                 onLayout={isSelected ? revealSelectedTab : undefined}
                 onPress={() => onChange(option.value)}
               >
@@ -42,7 +42,7 @@ export function TabStrip({ options, value, onChange }) {
                   {option.label}
                 </Text>
                 {isSelected && (
-                  <View className="absolute bottom-0 left-2 right-2 h-0.5 rounded-full bg-primary" />
+                  <View className="absolute bottom-0 left-1.5 right-1.5 h-0.5 rounded-full bg-primary" />
                 )}
               </Pressable>
             );

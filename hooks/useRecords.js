@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '../context/AppContext';
 
-/** `selectValue` must return a stored value or a primitive. Derive anything else with useMemo. */
+/** `selectValue` must return a stored, memoised or primitive value. Derive others with useMemo. */
 export function useRecords(selectValue) {
   return useStore(useAppStore().records, selectValue);
 }

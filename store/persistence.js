@@ -1,4 +1,3 @@
-import { splitIntoChunks } from '../utils/text';
 import { migrateCollections, SCHEMA_VERSION } from './migrations';
 import { readStorage } from './readStorage';
 import {
@@ -9,6 +8,7 @@ import {
   listManifestChunkKeys,
   MANIFEST_KEY,
 } from './storageFormat';
+import { splitIntoChunks } from '../utils/text';
 
 /**
  * Loads and saves collections so that an interruption at any point leaves the previous revision or

@@ -7,3 +7,14 @@ export function memoizeByArguments(compute) {
     return results.get(key);
   };
 }
+
+/** Reuses the last result while every argument is identical, so that several screens share it. */
+export function memoizeLastCall(compute) {
+  let lastCall = null;
+  return (...args) => {
+    if (!lastCall?.args.every((arg, index) => arg === args[index])) {
+      lastCall = { args, result: compute(...args) };
+    }
+    return lastCall.result;
+  };
+}

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { AMOUNT_DECIMALS } from '../constants/limits';
+import { AMOUNT_DECIMALS, MAX_SIGNIFICANT_DIGITS, PRECISE_DECIMALS } from '../constants/limits';
 
 // Rules return unrounded Big values. The formatter rounds for display, and an action before storing.
 
@@ -44,4 +44,9 @@ export function convertToBaseCurrency(amount, currency, settings) {
 export function listCurrenciesWithoutRate(records, settings) {
   const currencies = new Set(records.map((record) => record.currency));
   return [...currencies].filter((currency) => getExchangeRate(currency, settings) === null);
+}
+
+/** Rounds a Big to what a share count, a unit price or an exchange rate can store. */
+export function roundPreciseValue(value) {
+  return roundForStorage(value.prec(MAX_SIGNIFICANT_DIGITS, Big.roundHalfUp), PRECISE_DECIMALS);
 }

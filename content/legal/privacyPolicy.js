@@ -14,7 +14,8 @@ never exported.</p>
 <p>Of your records, only ticker symbols. To get a live price, Evenkeel asks the price service named
 in More, under Live prices. That service sees:</p>
 <ul>
-<li>each symbol that you hold, watch, type into a form or open;</li>
+<li>each symbol that you hold, watch, type into a form or open, and one sample symbol when you test
+the connection;</li>
 <li>your key for the service, if you added one;</li>
 <li>your IP address, the time, and the technical details that every web request carries.</li>
 </ul>

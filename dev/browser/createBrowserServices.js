@@ -10,7 +10,7 @@ import { createFakeSecureStorage } from '../fakes/secureStorage';
 // A phone keeps the layout of a covered screen. The browser navigators use `display: none`, in which
 // every row measures 0 and a virtualised list mounts all of them.
 const COVERED_SCREEN_CSS = `#root div[style*='display: none'] {
-  display: flex !important; visibility: hidden; content-visibility: hidden;
+  display: flex !important; pointer-events: none; content-visibility: hidden;
 }`;
 
 // A multiline TextInput grows with its text on a phone.

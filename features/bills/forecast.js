@@ -20,7 +20,10 @@ export function listPaymentsInMonth(bills, month) {
 }
 
 export function sumPayments(payments, settings) {
-  return sumAmounts(payments.map(({ bill }) => getCountedAmount(bill, settings)));
+  const paymentsByBill = groupBy(payments, ({ bill }) => bill);
+  return sumAmounts(
+    [...paymentsByBill].map(([bill, { length }]) => getCountedAmount(bill, settings).times(length)),
+  );
 }
 
 /** A payment is settled once it has passed or been marked paid, both of which advance `nextDue`. */

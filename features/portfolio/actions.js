@@ -1,17 +1,11 @@
 import Big from 'big.js';
 
 import { calculatePortfolio } from './valuation';
-import { MAX_SIGNIFICANT_DIGITS, PRECISE_DECIMALS } from '../../constants/limits';
 import { setExchangeRate } from '../../store/settings';
 import { findById, removeById, updateById, upsertById } from '../../utils/collections';
 import { upsertSnapshot } from '../../utils/history';
-import { roundForStorage } from '../../utils/money';
+import { roundPreciseValue, roundForStorage } from '../../utils/money';
 import { findHoldingBySymbol } from '../quotes/symbols';
-
-/** Rounds a Big to what a share count or a unit price can store. */
-export function roundPreciseValue(value) {
-  return roundForStorage(value.prec(MAX_SIGNIFICANT_DIGITS, Big.roundHalfUp), PRECISE_DECIMALS);
-}
 
 /** Creates or replaces the holding with `holding.id`. A new one of a held symbol is a purchase. */
 export function saveHolding(records, holding) {

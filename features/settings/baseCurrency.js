@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
-import { MAX_AMOUNT, MAX_SIGNIFICANT_DIGITS, PRECISE_DECIMALS } from '../../constants/limits';
+import { MAX_AMOUNT } from '../../constants/limits';
 import { updateSettings } from '../../store/settings';
-import { roundForStorage } from '../../utils/money';
+import { roundForStorage, roundPreciseValue } from '../../utils/money';
 import { saveIncome } from '../bills/actions';
 
 const MIN_GOAL_TARGET = 0.01;
@@ -35,20 +35,16 @@ export function hasMoneyRecords(records) {
   );
 }
 
-function roundRate(rate) {
-  return roundForStorage(Big(rate).prec(MAX_SIGNIFICANT_DIGITS), PRECISE_DECIMALS);
-}
-
 /** Returns the conversion rate that the user's own rate for `newCurrency` implies, or null. */
 export function suggestConversionRate({ exchangeRates }, newCurrency) {
   const rate = exchangeRates[newCurrency];
-  return (rate && roundRate(Big(1).div(rate))) || null;
+  return (rate && roundPreciseValue(Big(1).div(rate))) || null;
 }
 
 /** A rate that becomes too small or too large to store is dropped, and the app asks for it again. */
 function convertExchangeRates({ baseCurrency, exchangeRates }, newCurrency, rate) {
   const entries = Object.entries({ ...exchangeRates, [baseCurrency]: 1 })
-    .map(([currency, oldRate]) => [currency, roundRate(Big(oldRate).times(rate))])
+    .map(([currency, oldRate]) => [currency, roundPreciseValue(Big(oldRate).times(rate))])
     .filter(
       ([currency, newRate]) => currency !== newCurrency && newRate > 0 && newRate <= MAX_AMOUNT,
     );

@@ -1,5 +1,8 @@
+/** A finger rests on the screen for about this long before it lifts. */
+export const TAP = { delay: 100 };
+
 const createClickAction = (role) => (page, name) =>
-  page.getByRole(role, { name, exact: true }).first().click();
+  page.getByRole(role, { name, exact: true }).first().click(TAP);
 
 export const clickButton = createClickAction('button');
 export const clickTab = createClickAction('tab');

@@ -16,7 +16,10 @@ export async function startPreview() {
   if (!existsSync(EXPORT_DIRECTORY)) {
     throw new Error(`${EXPORT_DIRECTORY} does not exist. Run "npm run build:preview" first.`);
   }
-  const server = createServer(sirv(EXPORT_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, ignores: false })).listen(
+    0,
+    '127.0.0.1',
+  );
   await once(server, 'listening');
   const baseURL = `http://127.0.0.1:${server.address().port}`;
   const browser = await launchChromium();

@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { addDays, convertDayToNumber, getMonth, getMonthStart } from '../../../utils/days';
 import { selectHistoryRange, selectHistorySince } from '../../../utils/history';
-import { getChangeTone } from '../changeTone';
+import { getChangeTone } from '../../quotes/prices';
 import { CHANGE_FORMAT, VALUE_FORMAT } from '../constants';
 import { useNetWorth, useNetWorthHistory } from '../hooks/useNetWorth';
 import { calculateChange } from '../netWorth';

@@ -15,7 +15,7 @@ import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { formatShortDay } from '../../../utils/dayFormat';
 import { selectHistoryRange } from '../../../utils/history';
-import { getChangeTone } from '../changeTone';
+import { getChangeTone } from '../../quotes/prices';
 import { CHANGE_FORMAT, VALUE_FORMAT } from '../constants';
 import { useNetWorthHistory } from '../hooks/useNetWorth';
 import { calculateChange } from '../netWorth';

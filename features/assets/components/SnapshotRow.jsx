@@ -7,7 +7,7 @@ import { SwipeRow } from '../../../components/SwipeRow';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../utils/dayFormat';
-import { getChangeTone } from '../changeTone';
+import { getChangeTone } from '../../quotes/prices';
 import { CHANGE_FORMAT, VALUE_FORMAT } from '../constants';
 
 function SnapshotAmounts({ value, previousValue }) {

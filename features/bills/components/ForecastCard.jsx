@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../context/FormatterContext';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../utils/dayFormat';
 import { getMonthStart } from '../../../utils/days';
@@ -13,7 +14,8 @@ import { sumAmounts } from '../../../utils/money';
 
 export function ForecastCard({ forecast, selectedIndex, onSelect }) {
   const { formatAmount } = useFormatter();
-  const { month, total } = forecast[selectedIndex];
+  const [shownIndex, selectIndex] = useOptimisticChoice(selectedIndex, onSelect);
+  const { month, total } = forecast[shownIndex];
   const totals = forecast.map((entry) => entry.total);
   const average = sumAmounts(totals).div(totals.length);
   const isHighest = total.gt(average) && totals.every((other) => total.gte(other));
@@ -35,8 +37,8 @@ export function ForecastCard({ forecast, selectedIndex, onSelect }) {
       <ForecastChart
         forecast={forecast}
         average={average}
-        selectedIndex={selectedIndex}
-        onSelect={onSelect}
+        selectedIndex={shownIndex}
+        onSelect={selectIndex}
       />
     </Card>
   );

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { DayGrid } from '../../../components/DayGrid';
 import { Text } from '../../../components/Text';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { createRange } from '../../../utils/collections';
@@ -40,6 +41,7 @@ const DayCell = memo(function DayCell({ day, today, paymentCount, isSelected, on
 
 export function MonthGrid({ paymentsByDay, selectedDay, onSelect }) {
   const today = useToday();
+  const [shownDay, selectDay] = useOptimisticChoice(selectedDay, onSelect);
   const month = getMonth(selectedDay);
   return (
     <DayGrid
@@ -50,8 +52,8 @@ export function MonthGrid({ paymentsByDay, selectedDay, onSelect }) {
           day={day}
           today={today}
           paymentCount={paymentsByDay.get(day)?.length ?? 0}
-          isSelected={day === selectedDay}
-          onSelect={onSelect}
+          isSelected={day === shownDay}
+          onSelect={selectDay}
         />
       )}
     />

@@ -1,15 +1,14 @@
-import { useMemo } from 'react';
-
-import { useCurrencySettings, useRecords, useSetting } from '../../../hooks/useRecords';
+import { useRecords } from '../../../hooks/useRecords';
+import { memoizeLastCall } from '../../../utils/memoize';
 import { calculateBudget } from '../totals';
+
+const getBudget = memoizeLastCall((bills, monthlyIncome, baseCurrency, exchangeRates) =>
+  calculateBudget(bills, { monthlyIncome, baseCurrency, exchangeRates }),
+);
 
 /** The figures that the dashboard and the Bills screen share; see `calculateBudget`. */
 export function useBudget() {
-  const bills = useRecords((records) => records.bills);
-  const monthlyIncome = useSetting('monthlyIncome');
-  const currencySettings = useCurrencySettings();
-  return useMemo(
-    () => calculateBudget(bills, { ...currencySettings, monthlyIncome }),
-    [bills, currencySettings, monthlyIncome],
+  return useRecords(({ bills, settings }) =>
+    getBudget(bills, settings.monthlyIncome, settings.baseCurrency, settings.exchangeRates),
   );
 }

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { EmptyState } from '../../../components/EmptyState';
 import { DetailScreen } from '../../../components/screen/DetailScreen';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -39,7 +40,7 @@ function CompanyPage({ symbol }) {
 
   function scrollToSection(sectionName) {
     const sectionRefs = { holding: holdingRef, notes: notesRef, investors: investorsRef };
-    sectionRefs[sectionName].current.measureLayout(contentRef.current, (_, y) =>
+    sectionRefs[sectionName].current?.measureLayout(contentRef.current, (_, y) =>
       scrollViewRef.current.scrollTo({ y }),
     );
   }
@@ -57,15 +58,17 @@ function CompanyPage({ symbol }) {
             onSelect={scrollToSection}
           />
           <CoverageSections symbol={symbol} />
-          <View ref={holdingRef} collapsable={false}>
-            <HoldingSection symbol={symbol} holding={holding} />
-          </View>
-          <View ref={notesRef} collapsable={false}>
-            <NotesSection symbol={symbol} notes={notes} />
-          </View>
-          <View ref={investorsRef} collapsable={false}>
-            <InvestorsSection investors={investors} />
-          </View>
+          <BelowTheFold>
+            <View ref={holdingRef} collapsable={false}>
+              <HoldingSection symbol={symbol} holding={holding} />
+            </View>
+            <View ref={notesRef} collapsable={false}>
+              <NotesSection symbol={symbol} notes={notes} />
+            </View>
+            <View ref={investorsRef} collapsable={false}>
+              <InvestorsSection investors={investors} />
+            </View>
+          </BelowTheFold>
         </View>
       </ScrollContent>
     </DetailScreen>

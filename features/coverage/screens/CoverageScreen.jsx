@@ -1,13 +1,11 @@
-import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
 
-import { IconButton } from '../../../components/IconButton';
 import { SectionScreen } from '../../../components/screen/SectionScreen';
+import { SearchButton } from '../../../components/SearchButton';
 import { SectionedList } from '../../../components/SectionedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { listCoverage } from '../../../content/coverage';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
 import { groupBy, sortBy } from '../../../utils/collections';
 import { formatIndustry } from '../../research/industries';
@@ -25,15 +23,10 @@ function groupBySector(entries) {
 }
 
 export function CoverageScreen() {
-  const openScreen = useOpenScreen();
   const entries = listCoverage();
   const sections = useMemo(() => groupBySector(entries), [entries]);
   return (
-    <SectionScreen
-      actions={
-        <IconButton icon={Search} label={t('search.title')} onPress={() => openScreen('Search')} />
-      }
-    >
+    <SectionScreen actions={<SearchButton />}>
       <SectionedList
         sections={sections}
         getItemKey={getSymbol}

@@ -1,9 +1,6 @@
-import Search from 'lucide-react-native/icons/search';
-
 import { QuickAddButton } from './QuickAddButton';
-import { IconButton } from '../../../components/IconButton';
 import { SectionScreen } from '../../../components/screen/SectionScreen';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { SearchButton } from '../../../components/SearchButton';
 import { useCurrentTime, useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../utils/dayFormat';
@@ -15,7 +12,6 @@ function getPartOfDay(time) {
 
 /** Follows the clock, so that the cards in `children` do not re-render each minute. */
 export function DashboardFrame({ children }) {
-  const openScreen = useOpenScreen();
   const today = useToday();
   const time = useCurrentTime();
   return (
@@ -24,11 +20,7 @@ export function DashboardFrame({ children }) {
       title={t(`dashboard.greeting.${getPartOfDay(time)}`)}
       actions={
         <>
-          <IconButton
-            icon={Search}
-            label={t('dashboard.search')}
-            onPress={() => openScreen('Search')}
-          />
+          <SearchButton />
           <QuickAddButton />
         </>
       }

@@ -1,3 +1,4 @@
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useSetting } from '../../../hooks/useRecords';
 import { NetWorthCard } from '../../assets/components/NetWorthCard';
@@ -23,11 +24,13 @@ export function DashboardScreen() {
         <ExportPromptCard />
         <NetWorthCard />
         <NextBillsCard />
-        {!hiddenCards.includes('today') && <TodayCard />}
-        <TodayTasksCard />
-        {!hiddenCards.includes('habits') && <HabitsCard />}
-        <ComingUpCard />
-        <DashboardFooter />
+        <BelowTheFold>
+          {!hiddenCards.includes('today') && <TodayCard />}
+          <TodayTasksCard />
+          {!hiddenCards.includes('habits') && <HabitsCard />}
+          <ComingUpCard />
+          <DashboardFooter />
+        </BelowTheFold>
       </ScrollContent>
     </DashboardFrame>
   );

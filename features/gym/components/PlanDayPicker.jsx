@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice';
 import { t } from '../../../i18n';
 import { formatWeekday } from '../../../utils/dayFormat';
 import { countDoneExercises } from '../plan';
@@ -43,6 +44,7 @@ function DayTab({ dayIndex, exercises, isSelected, onSelect }) {
 
 /** `days` is a plan week's seven exercise arrays. */
 export function PlanDayPicker({ days, selectedDayIndex, onSelect }) {
+  const [shownDayIndex, selectDay] = useOptimisticChoice(selectedDayIndex, onSelect);
   return (
     <View role="tablist" aria-label={t('gym.plan.dayLabel')} className="flex-row gap-1 pt-3">
       {days.map((exercises, dayIndex) => (
@@ -50,8 +52,8 @@ export function PlanDayPicker({ days, selectedDayIndex, onSelect }) {
           key={dayIndex}
           dayIndex={dayIndex}
           exercises={exercises}
-          isSelected={dayIndex === selectedDayIndex}
-          onSelect={onSelect}
+          isSelected={dayIndex === shownDayIndex}
+          onSelect={selectDay}
         />
       ))}
     </View>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { ArticleMarkdown } from './ArticleMarkdown';
@@ -11,6 +10,7 @@ import { Card } from '../../../components/Card';
 import { DetailScreen } from '../../../components/screen/DetailScreen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Text } from '../../../components/Text';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { t } from '../../../i18n';
 import { calculateReadingMinutes, findNextChapter, splitOpening } from '../chapters';
@@ -52,7 +52,7 @@ export function ChapterReader({ chapter }) {
   const { isRead, setIsRead, handleFooterLayout, handleScroll } = useReadStatus(chapter.id);
   const { opening, remainder } = splitOpening(chapter.body);
   // False for the first paint, which then has only one screenful of text to parse and lay out.
-  const isRemainderRendered = useDeferredValue(true, false);
+  const isRemainderRendered = !useIsFirstRender();
   const readingTime = t('learn.readingTime', { count: calculateReadingMinutes(chapter.body) });
 
   return (

@@ -11,7 +11,6 @@ export function LivePricesRow() {
   return (
     <SettingRow
       icon={Activity}
-      tone="teal"
       title={t('quotes.settings.title')}
       value={sourceName ?? t('quotes.settings.notSetUp')}
       onPress={() => openScreen('LivePrices')}

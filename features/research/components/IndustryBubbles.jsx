@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { HERO_GRADIENT } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useCardContentWidth } from '../../../hooks/useCardContentWidth';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice';
 import { t } from '../../../i18n';
 import { getIndustryIcon } from '../icons';
 import { formatIndustry, getIndustryTone } from '../industries';
@@ -68,6 +69,7 @@ function BubbleButton({ bubble, isSelected, onSelect }) {
 
 /** `groups` come from groupByIndustry. Chips name the industries when the bubbles cannot. */
 export function IndustryBubbles({ groups, selectedIndustry, onSelect }) {
+  const [shownIndustry, selectIndustry] = useOptimisticChoice(selectedIndustry, onSelect);
   const { colors, colorScheme, isLargeText } = useTheme();
   const width = useCardContentWidth();
   const gradientId = useId();
@@ -78,7 +80,7 @@ export function IndustryBubbles({ groups, selectedIndustry, onSelect }) {
   const areAllLabelled = bubbles.filter(hasRoomForLabel).length === groups.length;
 
   function getCircleFill({ industry }) {
-    if (industry === selectedIndustry) return { fill: `url(#${gradientId})` };
+    if (industry === shownIndustry) return { fill: `url(#${gradientId})` };
     return { fill: colors[getIndustryTone(industry)], fillOpacity: BUBBLE_OPACITY[colorScheme] };
   }
 
@@ -101,8 +103,8 @@ export function IndustryBubbles({ groups, selectedIndustry, onSelect }) {
             <BubbleButton
               key={bubble.group.industry}
               bubble={bubble}
-              isSelected={bubble.group.industry === selectedIndustry}
-              onSelect={onSelect}
+              isSelected={bubble.group.industry === shownIndustry}
+              onSelect={selectIndustry}
             />
           ))}
         </View>
@@ -114,8 +116,8 @@ export function IndustryBubbles({ groups, selectedIndustry, onSelect }) {
             value: industry,
             label: formatIndustry(industry),
           }))}
-          value={selectedIndustry}
-          onChange={onSelect}
+          value={shownIndustry}
+          onChange={selectIndustry}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { View } from 'react-native';
 
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
 import { RowCard } from '../../../components/RowCard';
@@ -41,26 +42,28 @@ export function MoreScreen() {
           <NotificationsRow />
           <LivePricesRow />
         </RowCard>
-        <SectionHeader title={t('settings.yourData')} />
-        <RowCard>
-          <AppLockRow />
-          <HideAmountsRow />
-          <ExportRow />
-          <ImportRow />
-          <RestorePointsRow />
-          <DeleteAllRow />
-        </RowCard>
-        <View className="pt-3">
+        <BelowTheFold>
+          <SectionHeader title={t('settings.yourData')} />
           <RowCard>
-            <ListRow
-              leading={<Logo size={40} />}
-              title={t('settings.about.row')}
-              subtitle={t('settings.about.summary')}
-              hasChevron
-              onPress={() => openScreen('About')}
-            />
+            <AppLockRow />
+            <HideAmountsRow />
+            <ExportRow />
+            <ImportRow />
+            <RestorePointsRow />
+            <DeleteAllRow />
           </RowCard>
-        </View>
+          <View className="pt-3">
+            <RowCard>
+              <ListRow
+                leading={<Logo size={40} />}
+                title={t('settings.about.row')}
+                subtitle={t('settings.about.summary')}
+                hasChevron
+                onPress={() => openScreen('About')}
+              />
+            </RowCard>
+          </View>
+        </BelowTheFold>
       </ScrollContent>
     </SectionScreen>
   );

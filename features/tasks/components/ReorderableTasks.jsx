@@ -5,8 +5,9 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { ListHeader } from './ListHeader';
 import { TaskRow } from './TaskRow';
-import { LIST_WINDOW_PROPS } from '../../../components/SectionedList';
+import { FIRST_PAINT_ROW_COUNT, LIST_WINDOW_PROPS } from '../../../components/SectionedList';
 import { SCREEN_MARGIN } from '../../../constants/theme';
+import { useProgressiveItems } from '../../../hooks/useIsFirstRender';
 import { useDispatch } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { reorderTask } from '../actions';
@@ -24,6 +25,7 @@ const getTaskKey = (taskId) => taskId;
 
 export const ReorderableTasks = memo(function ReorderableTasks({ list, taskIds, ...listProps }) {
   const dispatch = useDispatch();
+  const renderedTaskIds = useProgressiveItems(taskIds, FIRST_PAINT_ROW_COUNT);
   const commands = useTaskCommands();
   const lastResetDay = getLastResetDay(list, useToday());
 
@@ -48,7 +50,7 @@ export const ReorderableTasks = memo(function ReorderableTasks({ list, taskIds, 
 
   return (
     <ReorderableList
-      data={taskIds}
+      data={renderedTaskIds}
       renderItem={renderTask}
       keyExtractor={getTaskKey}
       onReorder={({ from, to }) => dispatch(reorderTask, taskIds[from], to)}
