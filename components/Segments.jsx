@@ -6,7 +6,6 @@ import { Text } from './Text';
 import { RADII, SHADOWS } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useHaptics } from '../hooks/useHaptics';
-import { useOptimisticChoice } from '../hooks/useOptimisticChoice';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
 
 function SelectionIndicator({ index, count }) {
@@ -17,12 +16,13 @@ function SelectionIndicator({ index, count }) {
         position: 'absolute',
         top: 3,
         bottom: 3,
-        left: `${(index * 100) / count}%`,
+        left: 0,
+        transform: [{ translateX: `${index * 100}%` }],
         width: `${100 / count}%`,
         borderRadius: RADII.tile,
         backgroundColor: colors.raised,
         boxShadow: SHADOWS.raised,
-        ...useTransitionStyle('left'),
+        ...useTransitionStyle('transform'),
       }}
     />
   );
@@ -32,15 +32,14 @@ function SelectionIndicator({ index, count }) {
 export function Segments({ label, options, value, onChange, role = 'tab' }) {
   const { isLargeText } = useTheme();
   const playHaptic = useHaptics();
-  const [shownValue, chooseValue] = useOptimisticChoice(value, onChange);
   if (isLargeText) return <Chips {...{ label, options, value, onChange, role }} />;
 
   function selectOption(option) {
     playHaptic('selection');
-    chooseValue(option.value);
+    onChange(option.value);
   }
 
-  const selectedIndex = options.findIndex((option) => option.value === shownValue);
+  const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <View className="rounded-input bg-fill px-[3px]">
       <View

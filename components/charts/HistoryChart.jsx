@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../context/FormatterContext';
@@ -10,6 +10,7 @@ import { HISTORY_RANGES } from '../../utils/history';
 import { Segments } from '../Segments';
 import { Text } from '../Text';
 import { LineChart } from './LineChart';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice';
 
 const MAX_DAY_LABEL_SPAN = 200;
 
@@ -18,7 +19,7 @@ const RANGE_OPTIONS = HISTORY_RANGES.map((value) => ({
   label: t(`common.chart.ranges.${value}`),
 }));
 
-function HistoryLine({ snapshots, name, costLabel, tone }) {
+const HistoryLine = memo(function HistoryLine({ snapshots, name, costLabel, tone }) {
   const { formatAmount } = useFormatter();
   const today = useToday();
   const { points, costPoints } = useMemo(() => {
@@ -53,13 +54,14 @@ function HistoryLine({ snapshots, name, costLabel, tone }) {
       })}
     />
   );
-}
+});
 
 /**
  * A history with its range control. `snapshots` is the result of `selectHistoryRange`; their `cost`,
  * if any, is a second line labelled `costLabel`. `name` says what is charted.
  */
 export function HistoryChart({ snapshots, range, onRangeChange, ...lineProps }) {
+  const [shownRange, chooseRange] = useOptimisticChoice(range, onRangeChange);
   return (
     <View className="gap-3">
       {snapshots.length > 0 && <HistoryLine snapshots={snapshots} {...lineProps} />}
@@ -71,8 +73,8 @@ export function HistoryChart({ snapshots, range, onRangeChange, ...lineProps }) 
       <Segments
         label={t('common.chart.range')}
         options={RANGE_OPTIONS}
-        value={range}
-        onChange={onRangeChange}
+        value={shownRange}
+        onChange={chooseRange}
       />
     </View>
   );
