@@ -1,12 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { use, useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { use, useState } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
 import { SheetHost } from '../components/overlays/SheetHost';
+import { BackButton } from '../components/screen/BackButton';
 import { Background } from '../components/screen/Background';
 import { ScreenHeader } from '../components/screen/ScreenHeader';
 import { StandaloneScreen } from '../components/screen/StandaloneScreen';
@@ -17,6 +16,7 @@ import { ImportPanel } from '../features/backup/components/ImportPanel';
 import { RecoveryOptions } from '../features/backup/components/RecoveryOptions';
 import { RestorePanel } from '../features/backup/components/RestorePanel';
 import { openRecords } from '../features/backup/openRecords';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useStoreStatus } from '../hooks/useRecords';
 import { t } from '../i18n';
 
@@ -54,28 +54,15 @@ function RecoveryOverview({ onOpenPanel }) {
   );
 }
 
-function RecoveryPanel({ panelName, onOpenPanel }) {
+function RecoveryPanel({ panelName, onClose }) {
   const Panel = PANELS[panelName];
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onOpenPanel(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onOpenPanel]);
+  useHardwareBack(onClose);
 
   return (
     <View className="flex-1">
       <Background />
       <ScreenHeader
-        leading={
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => onOpenPanel(null)}
-          />
-        }
+        leading={<BackButton onPress={onClose} />}
         title={t(`backup.${panelName}.title`)}
       />
       <Panel />
@@ -89,7 +76,7 @@ export function RecoveryScreen() {
   return (
     <SheetHost key={panelName}>
       {panelName ? (
-        <RecoveryPanel panelName={panelName} onOpenPanel={setPanelName} />
+        <RecoveryPanel panelName={panelName} onClose={() => setPanelName(null)} />
       ) : (
         <RecoveryOverview onOpenPanel={setPanelName} />
       )}

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, SCREEN_MARGIN } from '../../constants/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
@@ -65,14 +66,10 @@ function SheetBody({ sheet: { title, message, options = [], renderContent, isTal
 export function BottomSheet({ sheet, onClose }) {
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
 
+  useHardwareBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <View className="absolute inset-0 justify-end overflow-hidden">

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 
-import { t } from '../../i18n';
-import { IconButton } from '../IconButton';
+import { BackButton } from './BackButton';
 import { Background } from './Background';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { ScreenHeader } from './ScreenHeader';
@@ -15,13 +13,7 @@ export function DetailScreen({ title, actions, children }) {
     <View className="flex-1">
       <Background />
       <ScreenHeader
-        leading={
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        leading={<BackButton onPress={() => navigation.goBack()} />}
         title={title}
         actions={actions}
       />

@@ -1,22 +1,21 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { StandaloneScreen } from '../../../components/screen/StandaloneScreen';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { t } from '../../../i18n';
 
 export function LockScreen({ onUnlock }) {
   // Neither typing nor Android's back button may reach the covered screen.
+  useHardwareBack();
   useEffect(() => {
     Keyboard.dismiss();
-    const subscriptions = [
-      // A screen that a link opens under the cover can focus its field later.
-      Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss()),
-      BackHandler.addEventListener('hardwareBackPress', () => true),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    // A screen that a link opens under the cover can focus its field later.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
   }, []);
 
   return (
