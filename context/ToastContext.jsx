@@ -31,17 +31,12 @@ function createToastStore() {
 
 export function ToastProvider({ children }) {
   const [toastStore] = useState(createToastStore);
-  const { status } = useAppStore();
+  const store = useAppStore();
 
   // An Undo must not write a record of the previous data into the data that replaced it.
   useEffect(
-    () =>
-      status.subscribe((current, previous) => {
-        if (current.replacementCount !== previous.replacementCount) {
-          toastStore.getState().hideToast();
-        }
-      }),
-    [status, toastStore],
+    () => store.subscribeToReplacements(toastStore.getState().hideToast),
+    [store, toastStore],
   );
 
   return <ToastContext value={toastStore}>{children}</ToastContext>;

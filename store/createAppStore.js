@@ -121,6 +121,13 @@ export function createAppStore({ storage, initialRecords }) {
     });
   }
 
+  /** Calls `listener` after each successful replaceRecords. Returns a stop function. */
+  function subscribeToReplacements(listener) {
+    return status.subscribe((current, previous) => {
+      if (current.replacementCount !== previous.replacementCount) listener();
+    });
+  }
+
   return {
     records,
     status,
@@ -129,6 +136,7 @@ export function createAppStore({ storage, initialRecords }) {
     loadRecords,
     replaceRecords,
     requestSave,
+    subscribeToReplacements,
     waitUntilIdle: () => enqueueStorageTask(() => {}),
   };
 }

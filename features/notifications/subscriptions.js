@@ -55,8 +55,7 @@ function startReconciliation(appContext) {
     store.records.subscribe((current, previous) => {
       if (SOURCE_COLLECTIONS.some((name) => current[name] !== previous[name])) reconcileLater();
     }),
-    store.status.subscribe((current, previous) => {
-      if (current.replacementCount === previous.replacementCount) return;
+    store.subscribeToReplacements(() => {
       services.notifications.dismissDelivered();
       reconcileNow();
     }),

@@ -21,9 +21,7 @@ export function QuotesProvider({ children }) {
 
   useEffect(() => {
     const { resetRequests } = quotes.quoteClient;
-    const unsubscribe = store.status.subscribe((current, previous) => {
-      if (current.replacementCount !== previous.replacementCount) resetRequests();
-    });
+    const unsubscribe = store.subscribeToReplacements(resetRequests);
     return () => {
       unsubscribe();
       resetRequests();
